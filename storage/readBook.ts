@@ -2,7 +2,7 @@ import findLastIndex from 'lodash/findLastIndex';
 import range from 'lodash/range';
 
 import type { Book } from '@/models/book';
-import { numbersOfPage, pageIndexOf } from '@/models/pages';
+import { numbersOfPage, type Page, pageIndexOf } from '@/models/pages';
 
 import {
   decodePage,
@@ -13,6 +13,7 @@ import {
   RECENT_TYPES_KEY,
   SETTINGS_KEY,
   type StoredSettings,
+  timelineKey,
 } from './format';
 import type { KeyValueStore } from './keyValueStore';
 
@@ -39,6 +40,27 @@ async function readPageTexts(storage: KeyValueStore, expected: number): Promise<
   return texts.slice(0, total);
 }
 
+/**
+ * Whether a page that is not there once was. The counter is written before its order, so it does not
+ * yet cover a page's first order. That order's timeline tells: it is written after the empty page.
+ */
+async function pageIsLost(
+  storage: KeyValueStore,
+  index: number,
+  unsettled: Opening['unsettled'],
+): Promise<boolean> {
+  const first = unsettled.find(({ number }) => pageIndexOf(number) === index);
+  return first !== undefined && (await storage.getItem(timelineKey(first.id))) !== null;
+}
+
+/** Any number of a damaged page may be on a customer's ticket, so none of them is free. */
+function firstFreeNumber(pages: (Page | null)[]): number {
+  const lastPage = pages.at(-1);
+  if (!lastPage) return numbersOfPage(pages.length).first;
+  const newest = lastPage.at(-1);
+  return newest ? newest.number + 1 : numbersOfPage(pages.length - 1).first;
+}
+
 /** Reads what is stored, with `defaults` for what is not. Writes nothing. Rejects if a read does. */
 export async function readBook(
   storage: KeyValueStore,
@@ -51,12 +73,9 @@ export async function readBook(
   const recentTypes = decodeRecentTypes(recentText);
 
   const counter = (settings ?? defaults).nextOrderNumber;
+  const unsettled = settings?.unsettled ?? [];
   const pages = (await readPageTexts(storage, pageIndexOf(counter - 1) + 1)).map(decodePage);
-  // Any number of a damaged page may be on a customer's ticket.
-  const highest = pages.reduce(
-    (soFar, page, index) => (page ? (page.at(-1)?.number ?? soFar) : numbersOfPage(index).last),
-    0,
-  );
+  if (await pageIsLost(storage, pages.length, unsettled)) pages.push(null);
 
   const reset: Resettable[] = [];
   if (!settings && (settingsText !== null || pages.length > 0)) reset.push('settings');
@@ -66,9 +85,9 @@ export async function readBook(
   const book: Book = {
     pages: pages.map((page) => page ?? []),
     damagedPages: range(pages.length).filter((index) => !pages[index]),
-    nextOrderNumber: Math.max(counter, highest + 1),
+    nextOrderNumber: Math.max(counter, firstFreeNumber(pages)),
     recentTypes: recentTypes ?? defaults.recentTypes,
     preferences: { language, theme, currency },
   };
-  return { book, reset, unsettled: settings?.unsettled ?? [] };
+  return { book, reset, unsettled };
 }
