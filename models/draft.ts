@@ -5,9 +5,13 @@ import { tidy } from './text';
 /** An order's fields as they stand in the form. */
 export type Draft = Record<DetailField, string>;
 
-export type DraftProblem = 'nameMissing' | CostProblem;
+export type DraftProblems = Partial<Record<DetailField, 'nameMissing' | CostProblem>>;
 
-type Reading = { details: OrderDetails } | { problems: Partial<Record<DetailField, DraftProblem>> };
+interface Reading {
+  /** Null if any field has a problem. */
+  details: OrderDetails | null;
+  problems: DraftProblems;
+}
 
 export const BLANK_DRAFT: Draft = {
   customerName: '',
@@ -30,6 +34,7 @@ export function readDraft(draft: Draft, notation: CostNotation): Reading {
   const estimatedCost = parseCost(draft.estimatedCost, notation);
   if (!customerName || typeof estimatedCost === 'string') {
     return {
+      details: null,
       problems: {
         ...(!customerName && { customerName: 'nameMissing' }),
         ...(typeof estimatedCost === 'string' && { estimatedCost }),
@@ -37,5 +42,8 @@ export function readDraft(draft: Draft, notation: CostNotation): Reading {
     };
   }
   const serviceType = tidy(draft.serviceType);
-  return { details: { customerName, serviceType, estimatedCost, note: tidy(draft.note) } };
+  return {
+    details: { customerName, serviceType, estimatedCost, note: tidy(draft.note) },
+    problems: {},
+  };
 }

@@ -1,7 +1,10 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 
+import { activeLanguage } from '@/locales/device';
+import { createFormats } from '@/locales/formats';
 import type { Order } from '@/models/order';
 import { findOrder } from '@/models/pages';
+import type { Language } from '@/models/preferences';
 import { listMatches, type Matches, search } from '@/models/search';
 
 import type { State } from '.';
@@ -29,3 +32,11 @@ export const selectHasOrders = (state: State): boolean =>
 
 export const selectOrder = (state: State, number: number): Order | undefined =>
   findOrder(state.book.pages, number);
+
+export const selectLanguage = (state: State): Language =>
+  activeLanguage(state.book.preferences.language, state.device.locale);
+
+export const selectFormats = latestOnly(
+  [selectLanguage, (state) => state.device.locale, (state) => state.book.preferences.currency],
+  createFormats,
+);

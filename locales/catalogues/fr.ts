@@ -1,0 +1,147 @@
+import type { Catalogue } from './en';
+
+export const fr: Catalogue<'many'> = {
+  appName: 'Benchtag',
+  action: {
+    back: 'Retour',
+    close: 'Fermer',
+    cancel: 'Annuler',
+    save: 'Enregistrer',
+    edit: 'Modifier',
+    delete: 'Supprimer',
+    undo: 'Annuler',
+    dismiss: 'Compris',
+    tryAgain: 'Réessayer',
+    toOrders: 'Retour aux commandes',
+    clearSearch: 'Effacer la recherche',
+  },
+  status: {
+    all: 'Toutes',
+    pending: 'En attente',
+    in_process: 'En cours',
+    completed: 'Terminée',
+    problem: 'Problème',
+    change: 'Changer le statut',
+  },
+  orders_one: '{{count}} commande',
+  orders_many: '{{count}} de commandes',
+  orders_other: '{{count}} commandes',
+  list: {
+    add: 'Ajouter une commande',
+    search: 'Rechercher une commande',
+    searchHint: 'Chercher nom, service ou #',
+    filter: 'Filtrer par statut',
+    empty: 'Pas encore de commande',
+    emptyBody: 'Prenez un travail en charge et suivez-le du comptoir jusqu’à la fin.',
+    addFirst: 'Ajouter une première commande',
+    noMatches: 'Aucune commande trouvée',
+    clearFilters: 'Effacer les filtres',
+  },
+  field: {
+    customerName: 'Nom du client',
+    serviceType: 'Type de service',
+    estimatedCost: 'Prix estimé',
+    note: 'Note',
+  },
+  form: {
+    newOrder: 'Nouvelle commande',
+    editOrder: 'Modifier la commande {{number}}',
+    more: 'Plus',
+    saveAndAdd: 'Enregistrer et continuer',
+    recentTypes: 'Utilisés récemment',
+    heldBack: 'Pas encore enregistrée. Elle revient dans le formulaire après celle-ci\u00a0:',
+  },
+  problem: {
+    nameMissing: 'Saisissez le nom du client.',
+    notANumber: 'Saisissez le prix en chiffres, par exemple {{example}}.',
+    negative: 'Le prix ne peut pas être négatif.',
+    tooManyDecimals: 'Deux décimales au maximum. Les milliers s’écrivent sans séparateur.',
+    badGroups: 'Vérifiez les séparateurs. Un seul signe décimal, comme dans {{example}}.',
+    tooLarge: 'Le prix ne peut pas dépasser {{highest}}.',
+  },
+  discard: {
+    question: 'Abandonner votre saisie\u00a0? Elle n’a pas été enregistrée.',
+    keep: 'Continuer la saisie',
+    confirm: 'Abandonner',
+  },
+  order: {
+    title: 'Commande {{number}}',
+    created: 'Créée le {{date}}',
+    menu: 'Menu de la commande',
+    customer: 'Client',
+    confirmDelete: 'Supprimer la commande {{number}}\u00a0? Cette action est définitive.',
+  },
+  timeline: {
+    title: 'Historique',
+    created: 'Commande créée',
+    status: 'Statut\u00a0:',
+    customerName: 'Nom modifié\u00a0:',
+    serviceType: 'Service modifié\u00a0:',
+    estimatedCost: 'Prix modifié\u00a0:',
+    note: 'Note modifiée\u00a0:',
+    none: '(vide)',
+    noteField: 'Noter dans l’historique',
+    addNote: 'Ajouter la note',
+    noteMissing: 'Saisissez d’abord une note.',
+  },
+  toast: {
+    created: 'Commande {{number}} enregistrée',
+    deleted: 'Commande {{number}} supprimée',
+    moved: 'Commande {{number}}\u00a0: {{status}}',
+  },
+  failure: {
+    writeFailed: 'Enregistrement impossible. Libérez de l’espace et réessayez.',
+    timelineDamaged:
+      'L’historique de cette commande est endommagé, elle ne peut donc pas être modifiée. Vous pouvez encore la consulter ou la supprimer.',
+    timelineUnreadable: 'Impossible de lire l’historique de cette commande. Rien n’a été modifié.',
+    timelineFull:
+      'L’historique de cette commande est plein. Créez-en une autre pour la suite du travail.',
+  },
+  settings: {
+    title: 'Réglages',
+    theme: 'Thème',
+    system: 'Système',
+    light: 'Clair',
+    dark: 'Sombre',
+    language: 'Langue',
+    currency: 'Devise',
+    searchCurrencies: 'Rechercher une devise',
+    noCurrencies: 'Aucune devise trouvée',
+    notConverted:
+      'Les montants ne sont pas convertis. Chaque commande garde son montant et affiche la nouvelle devise.',
+    about: 'À propos',
+    privacy: 'Vos commandes restent sur cet appareil.',
+  },
+  damage: {
+    pagesTitle: 'Certaines commandes sont illisibles',
+    pages:
+      'Les commandes {{ranges}} sont endommagées et ne s’affichent pas. Leurs données sont laissées telles quelles\u00a0: ne désinstallez pas Benchtag. Les autres sont intactes et vous pouvez continuer à travailler.',
+    range: '{{first}} à {{last}}',
+    settingsTitle: 'Les réglages sont illisibles',
+    settings:
+      'Vos commandes sont intactes. Vérifiez la langue, le thème et la devise dans Réglages.',
+    recentTypesTitle: 'Les suggestions sont illisibles',
+    recentTypes:
+      'Vos commandes sont intactes. Les types de service seront de nouveau proposés à mesure que vous les utilisez.',
+  },
+  blocked: {
+    readFailedTitle: 'Impossible d’ouvrir vos commandes',
+    readFailed:
+      'Rien n’a été modifié ni supprimé. Si réessayer ne suffit pas, fermez Benchtag puis rouvrez-le. Ne le désinstallez pas\u00a0: cela efface vos commandes.',
+    newerFormatTitle: 'Mettez Benchtag à jour pour continuer',
+    newerFormat:
+      'Une version plus récente a enregistré ces commandes. Elles sont intactes et cette version ne les modifiera pas. Installez la mise à jour sans désinstaller l’application.',
+    openElsewhereTitle: 'Benchtag est ouvert ailleurs',
+    openElsewhere:
+      'Vos commandes sont en sécurité dans un autre onglet ou une autre fenêtre. Travaillez là-bas, ou fermez-le pour continuer ici.',
+    insecureAddressTitle: 'Cette adresse n’est pas sécurisée',
+    insecureAddress:
+      'Le navigateur ne peut pas protéger vos commandes ici. Ouvrez Benchtag sur localhost ou à une adresse https.',
+    crashTitle: 'Une erreur s’est produite',
+    crash: 'Benchtag n’a pas pu afficher cet écran. Tout ce que vous avez enregistré est intact.',
+    orderNotFoundTitle: 'Commande introuvable',
+    orderNotFound: 'Elle a peut-être été supprimée. Vos autres commandes sont intactes.',
+    pageNotFoundTitle: 'Page introuvable',
+    pageNotFound: 'Benchtag n’a rien à cette adresse.',
+  },
+};
