@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import type { TintName } from '@/constants/theme';
+
+import { type ChoiceProps, type Option, radio } from './choice';
+import { Copy } from './Copy';
+import { Glyph, Medallion } from './Glyph';
+import { Fill, outlined, Pile } from './layout';
+import { Tappable } from './Tappable';
+
+export const CardButton = styled(Tappable)<{ $tint?: TintName }>`
+  ${outlined}
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: 56px;
+  padding: 8px 14px;
+`;
+
+interface OptionRowProps<Value> extends Pick<ChoiceProps<Value>, 'value' | 'onChoose'> {
+  option: Option<Value>;
+}
+
+export function OptionRow<Value>({ option, value, onChoose }: OptionRowProps<Value>): ReactNode {
+  const chosen = option.value === value;
+  const tint = chosen ? option.tint : undefined;
+  return (
+    <CardButton $tint={tint} {...radio(chosen, () => onChoose(option.value))}>
+      {option.glyph && <Medallion name={option.glyph} tint={option.tint} />}
+      <Fill>
+        <Copy $style="strong" $tint={tint}>
+          {option.label}
+        </Copy>
+        {option.detail !== undefined && (
+          <Copy $style="detail" $color="subtle" $tint={tint}>
+            {option.detail}
+          </Copy>
+        )}
+      </Fill>
+      {chosen && <Glyph name="check" tint={tint} />}
+    </CardButton>
+  );
+}
+
+/** Choices one under another, with a tick on the current one. */
+export function OptionList<Value extends string>({
+  label,
+  options,
+  ...choice
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <Pile role="radiogroup" aria-label={label} $gap={8}>
+      {options.map((option) => (
+        <OptionRow key={option.value} option={option} {...choice} />
+      ))}
+    </Pile>
+  );
+}

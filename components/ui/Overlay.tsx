@@ -1,0 +1,79 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
+
+import { motion } from '@/constants/theme';
+import type { Exit } from '@/hooks/useExit';
+
+import { TreeRoot } from './TreeRoot';
+
+interface OverlayProps extends PropsWithChildren {
+  label: string;
+  /** A sheet is a modal route and slides; a popup opens over its screen and fades. */
+  kind: 'sheet' | 'popup';
+  exit: Exit;
+  /** The Android back button, the Escape key or a screen reader's escape gesture. */
+  onDismiss: () => void;
+  /** Called as soon as an input inside can take the focus and raise the keyboard. */
+  onReady?: () => void;
+}
+
+/** The only use of react-native-modal. */
+export function Overlay({
+  label,
+  kind,
+  exit,
+  onDismiss,
+  onReady,
+  children,
+}: OverlayProps): ReactNode {
+  const { colors } = useTheme();
+  const { width, height } = useSafeAreaFrame();
+  const slides = kind === 'sheet';
+  const inBrowser = Platform.OS === 'web';
+  // The library reads 0 as "use the default".
+  const duration = useReducedMotion() ? 1 : motion[slides ? 'slide' : 'fade'];
+  return (
+    <Modal
+      {...(inBrowser && { 'aria-label': label, onShow: onReady })}
+      onModalShow={() => !inBrowser && onReady?.()}
+      // On a phone a modal route already covers the screen, and iOS drops a second modal that opens
+      // while the first is opening.
+      coverScreen={inBrowser || !slides}
+      isVisible={exit.open}
+      onModalHide={exit.onHidden}
+      onBackButtonPress={onDismiss}
+      onAccessibilityEscape={onDismiss}
+      animationIn={slides ? 'slideInUp' : 'fadeIn'}
+      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.55}
+      useNativeDriver={!inBrowser}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={{ margin: 0 }}
+    >
+      <TreeRoot>{children}</TreeRoot>
+    </Modal>
+  );
+}
+
+/** Takes the taps outside an overlay's panel. Keyboards and screen readers have its own buttons. */
+export const Backdrop = styled.View.attrs<{ onTap: () => void }>(({ onTap }) => ({
+  onStartShouldSetResponder: () => true,
+  onResponderRelease: onTap,
+}))`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  start: 0;
+  end: 0;
+`;

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import type { TintName } from '@/constants/theme';
+
+import { type ChoiceProps, radio } from './choice';
+import { Copy } from './Copy';
+import { Glyph } from './Glyph';
+import { centered, outlined, WrappingRow } from './layout';
+import { Tappable } from './Tappable';
+
+const Track = styled(WrappingRow)`
+  ${outlined}
+  padding: 4px;
+`;
+
+const Segment = styled(Tappable)<{ $tint?: TintName }>`
+  ${centered}
+  ${outlined}
+  ${({ $tint }) => ($tint ? '' : 'border-color: transparent;')}
+  flex-grow: 1;
+  gap: 4px;
+  min-width: 21%;
+  min-height: 62px;
+  padding: 6px 2px;
+  border-radius: 10px;
+`;
+
+/** A few choices side by side, each one tap away. */
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChoose,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <Track role="radiogroup" aria-label={label} $gap={0}>
+      {options.map((option) => {
+        const tint = option.value === value ? option.tint : undefined;
+        return (
+          <Segment
+            key={option.value}
+            $tint={tint}
+            {...radio(option.value === value, () => onChoose(option.value))}
+          >
+            {option.glyph && <Glyph name={option.glyph} size={19} color="subtle" tint={tint} />}
+            <Copy $style="chip" $color="subtle" $tint={tint} $centered>
+              {option.label}
+            </Copy>
+          </Segment>
+        );
+      })}
+    </Track>
+  );
+}

@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { size } from '@/constants/theme';
+import { useToast } from '@/hooks/useToast';
+
+import { centeredColumn } from './column';
+import { Copy } from './Copy';
+import { Glyph } from './Glyph';
+import { Row } from './layout';
+import { Tappable } from './Tappable';
+
+const Bar = styled.View<{ $failed: boolean }>`
+  flex-flow: row wrap;
+  justify-content: flex-end;
+  margin: 0 ${size.gutter}px 12px;
+  border-radius: ${size.radius}px;
+  background-color: ${({ theme, $failed }) => theme.colors[$failed ? 'danger' : 'toast']};
+`;
+
+const Message = styled(Row)`
+  flex: 1 1 160px;
+  padding: 12px 14px;
+`;
+
+const Action = styled(Tappable)`
+  justify-content: center;
+  min-height: ${size.target}px;
+  padding: 0 16px;
+`;
+
+/** Shows the current toast. Each screen and sheet has a slot, since a modal covers all below it. */
+export function ToastSlot(): ReactNode {
+  const toast = useToast();
+  const onTop = useIsFocused();
+  if (!toast || !onTop) return null;
+  const { message, failed, action } = toast;
+  return (
+    <View style={centeredColumn}>
+      <Bar role="alert" $failed={failed}>
+        <Message $gap={10}>
+          <Glyph name={failed ? 'alert-circle' : 'check-circle'} size={18} color="onStrong" />
+          <Copy $style="action" $color="onStrong">
+            {message}
+          </Copy>
+        </Message>
+        {action && (
+          <Action onPress={action.run}>
+            <Copy $style="action" $color="toastAction">
+              {action.label}
+            </Copy>
+          </Action>
+        )}
+      </Bar>
+    </View>
+  );
+}
