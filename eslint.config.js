@@ -56,7 +56,15 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[tT]itle', '.*Hint', 'placeholder', 'body', 'error', 'alt'],
+            include: [
+              '.*[lL]abel',
+              '.*[tT]itle',
+              'accessibilityHint',
+              'placeholder',
+              'body',
+              'error',
+              'alt',
+            ],
           },
         },
       ],

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { DeadEnd } from '@/components/shell/DeadEnd';
+import { backToOrders } from '@/components/shell/OrderNotFound';
+
+export default function NotFoundRoute(): ReactNode {
+  return <DeadEnd reason="pageNotFound" onPress={backToOrders} />;
+}

@@ -1,0 +1,28 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DeadEnd } from '@/components/shell/DeadEnd';
+import { Gate } from '@/components/shell/Gate';
+import { Routes } from '@/components/shell/Routes';
+import { Shell } from '@/components/shell/Shell';
+
+/** Puts the list under any address that the app opens at, so that Back always has somewhere to go. */
+export const unstable_settings = { anchor: 'index' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <Shell>
+      <DeadEnd reason="crash" onPress={retry} />
+    </Shell>
+  );
+}
+
+export default function Layout(): ReactNode {
+  return (
+    <Shell>
+      <Gate>
+        <Routes />
+      </Gate>
+    </Shell>
+  );
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+
+import { size } from '@/constants/theme';
+import { useFormats, useShop } from '@/hooks/useShop';
+import type { Order, Status } from '@/models/order';
+
+import { StatusChip } from '../orders/StatusChip';
+import { Copy } from '../ui/Copy';
+import { outlined } from '../ui/layout';
+import { Tappable } from '../ui/Tappable';
+
+const Frame = styled.View`
+  ${outlined}
+  flex-flow: row wrap;
+  justify-content: flex-end;
+  margin-bottom: 10px;
+  overflow: hidden;
+`;
+
+const Stripe = styled.View<{ $status: Status }>`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  start: 0;
+  width: 4px;
+  background-color: ${({ theme, $status }) => theme.tints[$status].edge};
+`;
+
+const Summary = styled(Tappable)`
+  flex: 1 1 116px;
+  justify-content: space-between;
+  gap: 1px;
+  min-height: 82px;
+  padding-vertical: 11px;
+  padding-start: 17px;
+  outline-offset: -3px;
+`;
+
+const Side = styled.View`
+  align-items: flex-end;
+  justify-content: space-between;
+  max-width: 100%;
+  padding: 8px 0 2px;
+`;
+
+const Price = styled(Copy)`
+  padding: 3px 12px 0;
+`;
+
+const ChipTarget = styled(Tappable)`
+  justify-content: center;
+  min-height: ${size.target}px;
+  padding: 4px 12px;
+  outline-offset: -3px;
+`;
+
+export const OrderRow = memo(function OrderRow({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const now = useShop((state) => state.device.now);
+  const { customerName, serviceType, estimatedCost, status } = order;
+  const number = formats.orderNumber(order.number);
+  const price = estimatedCost === null ? null : formats.price(estimatedCost);
+  const age = formats.age(order.updatedAt, now);
+  const spoken = [number, customerName, serviceType, price, age].filter(Boolean).join(', ');
+  const open = (): void => router.navigate(`/orders/${order.number}`);
+  const chooseStatus = (): void => router.navigate(`/orders/${order.number}/status`);
+
+  return (
+    <Frame role="listitem">
+      <Stripe $status={status} />
+      <Summary aria-label={spoken} onPress={open}>
+        <Copy $style="strong" numberOfLines={1}>
+          {customerName}
+        </Copy>
+        {serviceType !== '' && (
+          <Copy $style="detail" $color="subtle" numberOfLines={1}>
+            {serviceType}
+          </Copy>
+        )}
+        <Copy $style="caption" $color="subtle">
+          <Copy $style="chip">{number}</Copy> · {age}
+        </Copy>
+      </Summary>
+      <Side>
+        <Price
+          aria-hidden
+          $style="strong"
+          $color={price ? 'text' : 'subtle'}
+          $tabular
+          onPress={open}
+        >
+          {price ?? '—'}
+        </Price>
+        <ChipTarget
+          accessibilityHint={t('status.change')}
+          aria-haspopup="dialog"
+          onPress={chooseStatus}
+        >
+          <StatusChip status={status} opens />
+        </ChipTarget>
+      </Side>
+    </Frame>
+  );
+});

@@ -1,0 +1,4 @@
+import { start } from '@/entry/start';
+import { deviceServices } from '@/platform/deviceServices';
+
+start(deviceServices);
