@@ -48,7 +48,7 @@ const config: ExpoConfig = {
       backgroundColor: NAVY,
     },
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
+  web: { output: 'single', themeColor: NAVY },
   updates: { enabled: false },
   plugins: [
     ['expo-router', { sitemap: false }],

@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DeadEnd } from '@/components/shell/DeadEnd';
@@ -9,10 +9,11 @@ import { Shell } from '@/components/shell/Shell';
 /** Puts the list under any address that the app opens at, so that Back always has somewhere to go. */
 export const unstable_settings = { anchor: 'index' };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+/** Replacing the route mounts the layout afresh, at the list and not at the screen that failed. */
+export function ErrorBoundary(): ReactNode {
   return (
     <Shell>
-      <DeadEnd reason="crash" onPress={retry} />
+      <DeadEnd reason="crash" onPress={() => router.replace('/')} />
     </Shell>
   );
 }

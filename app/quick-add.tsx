@@ -27,6 +27,7 @@ export default function QuickAddRoute(): ReactNode {
       exit={exit}
       onDismiss={() => guard.attempt(close)}
       onReady={() => form.focus('customerName')}
+      dialog={guard.question && <DiscardDialog {...guard.question} />}
       buttons={
         <>
           <Button grow kind="plain" label={t('form.saveAndAdd')} onPress={saveAndAddAnother} />
@@ -36,7 +37,6 @@ export default function QuickAddRoute(): ReactNode {
     >
       {waiting !== '' && <Notice level="fault" body={`${t('form.heldBack')} ${waiting}`} />}
       <OrderFields form={form} frozen={frozen} onSubmit={save} />
-      <DiscardDialog guard={guard} />
     </Sheet>
   );
 }

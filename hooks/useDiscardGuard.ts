@@ -1,12 +1,19 @@
-import { useNavigation } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-export interface DiscardGuard {
+import { holdBrowserExit } from '@/platform/holdBrowserExit';
+
+export interface DiscardAnswers {
+  onCancel: () => void;
+  onConfirm: () => void;
+}
+
+interface DiscardGuard {
   /** Runs `leave` at once, or after the operator agrees to discard. */
   attempt: (leave: () => void) => void;
   /** Set while the question is open. */
-  question?: { onCancel: () => void; onConfirm: () => void };
+  question?: DiscardAnswers;
 }
 
 /** Asks before unsaved input is left behind, whether by a control or by the system's Back. */
@@ -16,6 +23,9 @@ export function useDiscardGuard(unsaved: boolean): DiscardGuard {
   usePreventRemove(unsaved, ({ data }) =>
     setHeld({ leave: () => navigation.dispatch(data.action) }),
   );
+
+  const holdsBrowser = useIsFocused() && unsaved;
+  useEffect(() => (holdsBrowser ? holdBrowserExit(router.back) : undefined), [holdsBrowser]);
 
   return {
     attempt: (leave) => (unsaved ? setHeld({ leave }) : leave()),

@@ -5,12 +5,8 @@ import memoize from 'lodash/memoize';
 
 import type { Language } from '@/models/preferences';
 
-import { ar } from './catalogues/ar';
-import { de } from './catalogues/de';
-import { type Catalogue, en } from './catalogues/en';
-import { es } from './catalogues/es';
-import { fr } from './catalogues/fr';
-import { pt } from './catalogues/pt';
+import { CATALOGUES } from './catalogues';
+import type { Catalogue } from './catalogues/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,15 +14,16 @@ declare module 'i18next' {
   }
 }
 
-export const CATALOGUES: Record<Language, Catalogue> = { en, es, pt, fr, de, ar };
-
 /** One ready instance for each language, so that a switch takes a single render. */
 export const translatorFor = memoize((language: Language): i18n => {
   const translator = createInstance();
   void translator.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en }, [language]: { translation: CATALOGUES[language] } },
+    resources: {
+      en: { translation: CATALOGUES.en },
+      [language]: { translation: CATALOGUES[language] },
+    },
     interpolation: { escapeValue: false },
   });
   return translator;

@@ -7,6 +7,11 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Benchtag</title>
+    <!-- assets/mark.svg, inline: a browser would fetch a file again at every change of screen. -->
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 100 100'%3E%3Cg transform='rotate(14 50 50)'%3E%3Cpath d='M44 8q6-5 12 0l19 17q3 3 3 7v52q0 9-9 9H31q-9 0-9-9V32q0-4 3-7z' fill='%23F5A623'/%3E%3Ccircle cx='50' cy='25' r='5.500' fill='%230D1B2A'/%3E%3Cpath d='M36 61l10 10 19-21' fill='none' stroke='%230D1B2A' stroke-width='8' stroke-linecap='round' stroke-linejoin='round'/%3E%3C/g%3E%3C/svg%3E"
+    />
     <style>
       html,
       body,
@@ -20,6 +25,11 @@
       }
       #root {
         display: flex;
+      }
+      /* A covered screen keeps its layout, as on a phone. A list that measures 0 loses its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
       }
     </style>
   </head>

@@ -9,7 +9,8 @@ export type Receipt =
   | { kind: 'created' | 'deleted'; number: number }
   | { kind: 'moved'; number: number; from: Status; to: Status };
 
-export type Failure = 'writeFailed' | 'timelineDamaged' | 'timelineUnreadable' | 'timelineFull';
+export type Failure =
+  'writeFailed' | 'restartNeeded' | 'timelineDamaged' | 'timelineUnreadable' | 'timelineFull';
 
 export interface SavedChange {
   book: Book;

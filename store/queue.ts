@@ -1,5 +1,6 @@
 import type { Stamp } from '@/models/revision';
 import { type Archive, TimelineFullError } from '@/storage/archive';
+import { RestartNeededError } from '@/storage/iosSafeguards';
 
 import type { State, Thunk } from '.';
 import { changeFailed, changeSaved, type Failure, type SavedChange } from './events';
@@ -13,6 +14,11 @@ interface Turn {
   stamp: Stamp;
 }
 
+function failureOf(error: unknown): Failure {
+  if (error instanceof TimelineFullError) return 'timelineFull';
+  return error instanceof RestartNeededError ? 'restartNeeded' : 'writeFailed';
+}
+
 /**
  * The one path of every change. At its turn, `write` works out the change from the state as it then
  * stands and stores it, or answers null if nothing would change. Memory follows only on success.
@@ -23,9 +29,7 @@ export function queued(write: (turn: Turn) => Promise<SavedChange | Failure | nu
       const state = getState();
       if (state.startup.phase !== 'ready') return 'failed';
       const stamp = { at: new Date(now()).toISOString(), newId };
-      const result = await write({ state, archive, stamp }).catch((error: unknown): Failure =>
-        error instanceof TimelineFullError ? 'timelineFull' : 'writeFailed',
-      );
+      const result = await write({ state, archive, stamp }).catch(failureOf);
       if (result === null) return 'unchanged';
       if (typeof result === 'string') {
         dispatch(changeFailed(result));

@@ -57,7 +57,7 @@ export function NoteComposer({ number }: { number: number }): ReactNode {
           />
         }
       />
-      <DiscardDialog guard={guard} />
+      {guard.question && <DiscardDialog {...guard.question} />}
     </>
   );
 }

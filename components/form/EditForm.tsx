@@ -47,7 +47,7 @@ export function EditForm({ order }: { order: Order }): ReactNode {
       <ScrollView {...column}>
         <OrderFields form={form} frozen={stage !== 'typing'} withNote onSubmit={save} />
       </ScrollView>
-      <DiscardDialog guard={guard} />
+      {guard.question && <DiscardDialog {...guard.question} />}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Pile } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 
 /** Says what could not be read at the start, what is safe, and what to do. */
-export function DamageNotices(): ReactNode {
+export function DamageNotices({ role }: { role?: 'listitem' }): ReactNode {
   const { t } = useTranslation();
   const { orderNumber } = useFormats();
   const dispatch = useShopDispatch();
@@ -25,7 +25,7 @@ export function DamageNotices(): ReactNode {
     )
     .join(', ');
   return (
-    <Pile $gap={10} style={{ marginBottom: 10 }}>
+    <Pile role={role} $gap={10} style={{ marginBottom: 10 }}>
       {ranges !== '' && (
         <Notice level="fault" title={t('damage.pagesTitle')} body={t('damage.pages', { ranges })} />
       )}

@@ -65,7 +65,7 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }): Rea
   const number = formats.orderNumber(order.number);
   const price = estimatedCost === null ? null : formats.price(estimatedCost);
   const age = formats.age(order.updatedAt, now);
-  const spoken = [number, customerName, serviceType, price, age].filter(Boolean).join(', ');
+  const spoken = [customerName, serviceType, number, age, price].filter(Boolean).join(', ');
   const open = (): void => router.navigate(`/orders/${order.number}`);
   const chooseStatus = (): void => router.navigate(`/orders/${order.number}/status`);
 

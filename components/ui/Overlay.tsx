@@ -15,6 +15,8 @@ interface OverlayProps extends PropsWithChildren {
   /** A sheet is a modal route and slides; a popup opens over its screen and fades. */
   kind: 'sheet' | 'popup';
   exit: Exit;
+  /** A dialog is open over it. */
+  covered?: boolean;
   /** The Android back button, the Escape key or a screen reader's escape gesture. */
   onDismiss: () => void;
   /** Called as soon as an input inside can take the focus and raise the keyboard. */
@@ -26,6 +28,7 @@ export function Overlay({
   label,
   kind,
   exit,
+  covered,
   onDismiss,
   onReady,
   children,
@@ -38,11 +41,12 @@ export function Overlay({
   const duration = useReducedMotion() ? 1 : motion[slides ? 'slide' : 'fade'];
   return (
     <Modal
-      {...(inBrowser && { 'aria-label': label, onShow: onReady })}
+      {...(inBrowser && { 'aria-label': label, 'aria-hidden': covered, onShow: onReady })}
       onModalShow={() => !inBrowser && onReady?.()}
       // On a phone a modal route already covers the screen, and iOS drops a second modal that opens
       // while the first is opening.
       coverScreen={inBrowser || !slides}
+
       isVisible={exit.open}
       onModalHide={exit.onHidden}
       onBackButtonPress={onDismiss}

@@ -31,6 +31,8 @@ interface SheetProps extends PropsWithChildren {
   onReady?: () => void;
   /** Stay in view while the content scrolls. */
   buttons?: ReactNode;
+  /** Opens over the sheet, from inside it, because iOS cannot show two modals side by side. */
+  dialog?: ReactNode;
 }
 
 const Stage = styled.View`
@@ -64,7 +66,7 @@ const Buttons = styled(WrappingRow)`
 `;
 
 export function Sheet(props: SheetProps): ReactNode {
-  const { title, subtitle, exit, onDismiss, onReady, buttons, children } = props;
+  const { title, subtitle, exit, onDismiss, onReady, buttons, dialog, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
@@ -75,15 +77,26 @@ export function Sheet(props: SheetProps): ReactNode {
   const swipe = Gesture.Pan()
     .activeOffsetY(14)
     .failOffsetX([-24, 24])
-    .onUpdate(({ translationY }) => drag.set(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      drag.set(Math.max(translationY, 0));
+    })
     .onEnd(({ translationY, velocityY }, completed) => {
+      'worklet';
       const far = translationY + velocityY * FLICK_SECONDS > DISMISS_DISTANCE;
       if (completed && far) scheduleOnRN(onDismiss);
       drag.set(withTiming(0, { duration: motion.slide }));
     });
 
   return (
-    <Overlay kind="sheet" label={title} exit={exit} onDismiss={onDismiss} onReady={onReady}>
+    <Overlay
+      kind="sheet"
+      label={title}
+      exit={exit}
+      covered={Boolean(dialog)}
+      onDismiss={onDismiss}
+      onReady={onReady}
+    >
       <AboveKeyboard>
         <Stage style={{ paddingTop: insets.top + 8 }}>
           <Backdrop onTap={onDismiss} />
@@ -125,6 +138,7 @@ export function Sheet(props: SheetProps): ReactNode {
           </GestureDetector>
         </Stage>
       </AboveKeyboard>
+      {dialog}
     </Overlay>
   );
 }

@@ -91,6 +91,8 @@ export const de: Catalogue = {
   failure: {
     writeFailed:
       'Speichern fehlgeschlagen. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
+    restartNeeded:
+      'Speichern fehlgeschlagen. Schließen Sie Benchtag ganz und öffnen Sie es wieder.',
     timelineDamaged:
       'Der Verlauf dieses Auftrags ist beschädigt, daher lässt er sich nicht ändern. Sie können den Auftrag noch ansehen oder löschen.',
     timelineUnreadable:

@@ -88,6 +88,7 @@ export const en = {
   },
   failure: {
     writeFailed: 'Could not save. Free up storage and try again.',
+    restartNeeded: 'Could not save. Close Benchtag completely and open it again.',
     timelineDamaged:
       'This order’s timeline is damaged, so the order cannot be changed. You can still read it or delete it.',
     timelineUnreadable: 'Could not read this order’s timeline. Nothing was changed.',

@@ -91,6 +91,7 @@ export const es: Catalogue<'many'> = {
   },
   failure: {
     writeFailed: 'No se pudo guardar. Libera espacio e inténtalo de nuevo.',
+    restartNeeded: 'No se pudo guardar. Cierra Benchtag por completo y vuelve a abrirlo.',
     timelineDamaged:
       'El historial de esta orden está dañado, así que no se puede modificar. Aún puedes consultarla o eliminarla.',
     timelineUnreadable: 'No se pudo leer el historial de esta orden. No se cambió nada.',

@@ -91,6 +91,7 @@ export const fr: Catalogue<'many'> = {
   },
   failure: {
     writeFailed: 'Enregistrement impossible. Libérez de l’espace et réessayez.',
+    restartNeeded: 'Enregistrement impossible. Fermez complètement Benchtag, puis rouvrez-le.',
     timelineDamaged:
       'L’historique de cette commande est endommagé, elle ne peut donc pas être modifiée. Vous pouvez encore la consulter ou la supprimer.',
     timelineUnreadable: 'Impossible de lire l’historique de cette commande. Rien n’a été modifié.',

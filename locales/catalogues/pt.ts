@@ -91,6 +91,7 @@ export const pt: Catalogue<'many'> = {
   },
   failure: {
     writeFailed: 'Não foi possível salvar. Libere espaço e tente novamente.',
+    restartNeeded: 'Não foi possível salvar. Feche o Benchtag por completo e abra de novo.',
     timelineDamaged:
       'O histórico desta ordem está danificado, por isso ela não pode ser alterada. Você ainda pode consultá-la ou excluí-la.',
     timelineUnreadable: 'Não foi possível ler o histórico desta ordem. Nada foi alterado.',
