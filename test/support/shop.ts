@@ -6,6 +6,8 @@ import { createShopStore, type ShopStore } from '@/store';
 import { launch } from '@/store/reads';
 import type { Services } from '@/store/services';
 
+import { deviceIn } from './locale';
+
 /** Starts the real store on `storage`, as a launch of the app does. */
 export async function openShop(
   storage: KeyValueStore,
@@ -15,11 +17,7 @@ export async function openShop(
     storage,
     now: Date.now,
     newId: randomUUID,
-    readLocale: () => ({
-      languages: [{ languageCode: 'en', regionCode: 'US' }],
-      uses24hourClock: null,
-      timeZone: null,
-    }),
+    readLocale: () => deviceIn('en-US'),
     claimData: async () => {},
     signalSaved: () => {},
     ...overrides,
