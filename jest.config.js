@@ -4,7 +4,7 @@ const shippedUncompiled = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@shopify/flash-list',
+
   '@formatjs',
   'country-to-currency',
   'immer',
@@ -19,7 +19,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/support/nativeModules.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${shippedUncompiled.join('|')})`],
 };

@@ -1,0 +1,51 @@
+import { act, screen } from 'expo-router/testing-library';
+import { BackHandler, StyleSheet } from 'react-native';
+
+import { changeStatus } from '@/store/changes';
+import { selectFormats } from '@/store/selectors';
+
+import { ANA, history } from '../support/history';
+import { pass, renderApp, tap, type } from './renderApp';
+
+const styles = () =>
+  screen.UNSAFE_root.findAll((node) => typeof node.type === 'string').map(
+    ({ props }) => StyleSheet.flatten(props.style) ?? {},
+  );
+
+test.each([
+  '/',
+  '/quick-add',
+  '/orders/1',
+  '/orders/1/edit',
+  '/orders/1/status',
+  '/settings',
+  '/nowhere',
+])('%s is mirrored in Arabic and has no style that only a browser would read', async (path) => {
+  await renderApp([ANA], { path, language: 'ar' });
+  const all = styles().flatMap(Object.entries);
+  expect(all).toContainEqual(['direction', 'rtl']);
+  expect(all.filter(([name, value]) => name !== 'boxShadow' && /\dpx/.test(value))).toEqual([]);
+});
+
+test('the Android back button asks before discarding a new order', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp([]);
+  tap('Add order');
+  await pass();
+  type('Customer name', 'Ana');
+  const [, pressBack] = listen.mock.lastCall;
+  act(() => void pressBack());
+  await pass();
+  tap('Discard');
+  await pass(1000);
+  expect(screen).toHavePathname('/');
+});
+
+test('a status change renders one row, not the list', async () => {
+  const { store } = await renderApp(
+    [1, 2, 3].map((number) => history(number, 'Ana', { estimatedCost: number })),
+  );
+  const price = jest.spyOn(selectFormats(store.getState()), 'price');
+  await act(() => store.dispatch(changeStatus(2, 'problem')));
+  expect(price.mock.calls).toEqual([[2]]);
+});
