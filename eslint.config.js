@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
@@ -26,16 +28,19 @@ module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', '**/expo-env.d.ts', 'android', 'ios', 'test-results']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@/',
+      'import/external-module-folders': [path.resolve('node_modules')],
+    },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+
           'newlines-between': 'always',
-          distinctGroup: false,
         },
       ],
     },

@@ -93,7 +93,7 @@ export class App {
   async pressBrowserBack() {
     const browser = await this.page.context().newCDPSession(this.page);
     const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
   }
 
   async returnToForeground() {
