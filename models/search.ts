@@ -1,3 +1,4 @@
+import { oncePerObject } from './oncePerObject';
 import { type Order, STATUSES } from './order';
 import { findOrder, type Page } from './pages';
 import { fold } from './text';
@@ -16,32 +17,16 @@ export interface Matches {
   exact: Order | undefined;
 }
 
-// Orders and pages are replaced, never changed, so their identity says what is still valid: after a
-// save, one order is folded again and one page is searched again.
-const orderTexts = new WeakMap<Order, string>();
-const pageTexts = new WeakMap<Page, string[]>();
-const lastSearch = new WeakMap<Page, { needle: string; matches: PageMatches }>();
-
 /** Folded text has no line breaks, so no query can match across two fields. */
-function textOfOrder(order: Order): string {
-  let text = orderTexts.get(order);
-  if (text === undefined) {
-    const { customerName, serviceType, note, number } = order;
-    text = [fold(customerName), fold(serviceType), fold(note), `#${number}`].join('\n');
-    orderTexts.set(order, text);
-  }
-  return text;
-}
+const textOfOrder = oncePerObject(({ customerName, serviceType, note, number }: Order) =>
+  [fold(customerName), fold(serviceType), fold(note), `#${number}`].join('\n'),
+);
 
 /** The page's folded text. Calling it ahead of time takes that work off the first keystroke. */
-export function indexPage(page: Page): string[] {
-  let texts = pageTexts.get(page);
-  if (!texts) {
-    texts = page.map(textOfOrder);
-    pageTexts.set(page, texts);
-  }
-  return texts;
-}
+export const indexPage = oncePerObject((page: Page) => page.map(textOfOrder));
+
+/** After a save, only the page that was replaced is searched again. */
+const lastSearch = new WeakMap<Page, { needle: string; matches: PageMatches }>();
 
 function searchPage(page: Page, needle: string): PageMatches {
   const last = lastSearch.get(page);

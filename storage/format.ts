@@ -4,6 +4,7 @@ import {
   DETAIL_FIELDS,
   ENTRY_TYPES,
   type Order,
+  type Status,
   STATUSES,
   type TimelineEntry,
 } from '@/models/order';
@@ -18,27 +19,33 @@ export const RECENT_TYPES_KEY = 'recentTypes';
 export const pageKey = (index: number): string => (index === 0 ? 'orders' : `orders:${index}`);
 export const timelineKey = (orderId: string): string => `timeline:${orderId}`;
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-const moment = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
-);
-const status = v.picklist(STATUSES);
+const isMoment = (value: unknown): boolean =>
+  typeof value === 'string' && !Number.isNaN(Date.parse(value));
+const isWhole = (value: unknown, least: number): boolean =>
+  Number.isSafeInteger(value) && (value as number) >= least;
 
-const orderSchema = v.object({
-  id: v.string(),
-  number: count,
-  customerName: v.string(),
-  serviceType: v.string(),
-  estimatedCost: v.nullable(v.pipe(v.number(), v.safeInteger(), v.minValue(0))),
-  note: v.string(),
-  status,
-  createdAt: moment,
-  updatedAt: moment,
-  completedAt: v.nullable(moment),
-  timelineLength: count,
-});
-const pageSchema = v.array(orderSchema);
+/** Runs on every order at each start, where a schema object takes five times as long as parsing. */
+function isOrder(value: unknown): value is Order {
+  const order = (value ?? {}) as Record<keyof Order, unknown>;
+  return (
+    typeof order.id === 'string' &&
+    isWhole(order.number, 1) &&
+    typeof order.customerName === 'string' &&
+    typeof order.serviceType === 'string' &&
+    (order.estimatedCost === null || isWhole(order.estimatedCost, 0)) &&
+    typeof order.note === 'string' &&
+    STATUSES.includes(order.status as Status) &&
+    isMoment(order.createdAt) &&
+    isMoment(order.updatedAt) &&
+    (order.completedAt === null || isMoment(order.completedAt)) &&
+    isWhole(order.timelineLength, 1)
+  );
+}
+
+const count = v.custom<number>((value) => isWhole(value, 1));
+const moment = v.custom<string>(isMoment);
+const status = v.picklist(STATUSES);
+const pageSchema = v.custom<Order[]>((value) => Array.isArray(value) && value.every(isOrder));
 
 function hasValuesOfItsType({ type, field, fromValue, toValue, text }: TimelineEntry): boolean {
   const values = [fromValue, toValue];
@@ -73,7 +80,7 @@ const settingsSchema = v.object({
   theme: v.picklist(THEME_CHOICES),
   currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)),
   nextOrderNumber: v.pipe(count, v.maxValue(MAX_COUNTER)),
-  unsettled: v.array(v.pick(orderSchema, ['id', 'number'])),
+  unsettled: v.array(v.object({ id: v.string(), number: count })),
 });
 export type StoredSettings = v.InferOutput<typeof settingsSchema>;
 
