@@ -1,64 +1,71 @@
-import { useRef, useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import type { TextInput } from 'react-native';
 
+import type { CostNotation } from '@/models/cost';
 import { type Draft, type DraftProblems, draftsDiffer, readDraft } from '@/models/draft';
 import { DETAIL_FIELDS, type DetailField, type OrderDetails } from '@/models/order';
 
-import { useLiveState } from './useLiveState';
 import { useFormats } from './useShop';
-
-export interface OrderForm {
-  draft: Draft;
-  problems: DraftProblems;
-  edited: boolean;
-  latestDraft: () => Draft;
-  type: (field: DetailField, text: string) => void;
-  fill: (draft: Draft) => void;
-  check: (field: DetailField) => void;
-  /** The details to save, or null after showing what is wrong and moving the focus there. */
-  submit: () => OrderDetails | null;
-  attach: (field: DetailField, input: TextInput | null) => void;
-  focus: (field: DetailField) => void;
-}
 
 /**
  * The form that Quick add and Edit share. It reads, clears and moves the focus in the same tick as
  * the tap, where a form library waits, so that no fast keystroke lands in the wrong order.
  */
-export function useOrderForm(initial: Draft): OrderForm {
-  const { notation } = useFormats();
-  const { shown: draft, latest: latestDraft, update } = useLiveState(initial);
-  const [problems, setProblems] = useState<DraftProblems>({});
-  const inputs = useRef<Partial<Record<DetailField, TextInput | null>>>({});
-  const focus = (field: DetailField): void => inputs.current[field]?.focus();
+export class OrderForm {
+  problems: DraftProblems = {};
+  private readonly inputs = new Map<DetailField, TextInput | null>();
+  private readonly listeners = new Set<() => void>();
 
-  return {
-    draft,
-    problems,
-    edited: draftsDiffer(draft, initial),
-    latestDraft,
-    type: (field, text) => {
-      update({ [field]: text });
-      setProblems((shown) => (shown[field] ? { ...shown, [field]: undefined } : shown));
-    },
-    fill: (next) => {
-      update(next);
-      setProblems({});
-    },
-    check: (field) => {
-      const problem = readDraft(latestDraft(), notation).problems[field];
-      setProblems((shown) => ({ ...shown, [field]: problem }));
-    },
-    submit: () => {
-      const reading = readDraft(latestDraft(), notation);
-      setProblems(reading.problems);
-      const firstWrong = DETAIL_FIELDS.find((field) => reading.problems[field]);
-      if (firstWrong) focus(firstWrong);
-      return reading.details;
-    },
-    attach: (field, input) => {
-      inputs.current[field] = input;
-    },
-    focus,
+  constructor(
+    public draft: Draft,
+    private readonly notation: CostNotation,
+  ) {}
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   };
+
+  attach(field: DetailField, input: TextInput | null): void {
+    this.inputs.set(field, input);
+  }
+
+  focus(field: DetailField): void {
+    this.inputs.get(field)?.focus();
+  }
+
+  show(draft: Draft, problems: DraftProblems = {}): void {
+    this.draft = draft;
+    this.problems = problems;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  type(field: DetailField, text: string): void {
+    this.show({ ...this.draft, [field]: text }, { ...this.problems, [field]: undefined });
+  }
+
+  check(field: DetailField): void {
+    const { problems } = readDraft(this.draft, this.notation);
+    this.show(this.draft, { ...this.problems, [field]: problems[field] });
+  }
+
+  /** The details to save, or null after showing what is wrong and moving the focus there. */
+  submit(): OrderDetails | null {
+    const { details, problems } = readDraft(this.draft, this.notation);
+    this.show(this.draft, problems);
+    const firstWrong = DETAIL_FIELDS.find((field) => problems[field]);
+    if (firstWrong) this.focus(firstWrong);
+    return details;
+  }
+}
+
+/** Follows one part of the form, so that a keystroke renders its own field and not the sheet. */
+export function useFormPart<Part>(form: OrderForm, pick: (form: OrderForm) => Part): Part {
+  return useSyncExternalStore(form.subscribe, () => pick(form));
+}
+
+export function useOrderForm(initial: Draft): { form: OrderForm; edited: boolean } {
+  const { notation } = useFormats();
+  const [form] = useState(() => new OrderForm(initial, notation));
+  return { form, edited: useFormPart(form, ({ draft }) => draftsDiffer(draft, initial)) };
 }

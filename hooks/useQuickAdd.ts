@@ -19,13 +19,13 @@ interface QuickAdd {
 
 export function useQuickAdd(onDone: () => void): QuickAdd {
   const dispatch = useShopDispatch();
-  const form = useOrderForm(BLANK_DRAFT);
+  const { form, edited } = useOrderForm(BLANK_DRAFT);
   const { shown, latest, update } = useLiveState({
     heldBack: [] as Draft[],
     writing: 0,
     frozen: false,
   });
-  const isBlank = (): boolean => !draftsDiffer(form.latestDraft(), BLANK_DRAFT);
+  const isBlank = (): boolean => !draftsDiffer(form.draft, BLANK_DRAFT);
 
   function submit(): OrderDetails | null {
     const repeatedTap = latest().frozen || (latest().writing > 0 && isBlank());
@@ -43,7 +43,7 @@ export function useQuickAdd(onDone: () => void): QuickAdd {
   function showNextDraft(): void {
     const [returning, ...heldBack] = latest().heldBack;
     update({ heldBack });
-    form.fill(returning ?? BLANK_DRAFT);
+    form.show(returning ?? BLANK_DRAFT);
     form.focus(returning ? 'estimatedCost' : 'customerName');
   }
 
@@ -61,7 +61,7 @@ export function useQuickAdd(onDone: () => void): QuickAdd {
   async function saveAndAddAnother(): Promise<void> {
     const details = submit();
     if (!details) return;
-    const draft = form.latestDraft();
+    const draft = form.draft;
     showNextDraft();
     if (await write(details)) return;
     update({ heldBack: [...latest().heldBack, draft] });
@@ -69,6 +69,6 @@ export function useQuickAdd(onDone: () => void): QuickAdd {
   }
 
   const { heldBack, writing, frozen } = shown;
-  const unsaved = form.edited || writing > 0 || heldBack.length > 0;
+  const unsaved = edited || writing > 0 || heldBack.length > 0;
   return { form, heldBack, unsaved, frozen, save, saveAndAddAnother };
 }

@@ -22,9 +22,9 @@ export function EditForm({ order }: { order: Order }): ReactNode {
   const { orderNumber, notation } = useFormats();
   const dispatch = useShopDispatch();
   const column = useScrollingColumn();
-  const form = useOrderForm(draftOf(order, notation));
+  const { form, edited } = useOrderForm(draftOf(order, notation));
   const [stage, setStage] = useState<'typing' | 'writing' | 'done'>('typing');
-  const guard = useDiscardGuard(form.edited && stage !== 'done');
+  const guard = useDiscardGuard(edited && stage !== 'done');
 
   // Leaves in an effect, so that the guard has been lifted by then.
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { size } from '@/constants/theme';
+import { type OrderForm, useFormPart } from '@/hooks/useOrderForm';
 import { useShop } from '@/hooks/useShop';
 import { suggestTypes } from '@/models/recentTypes';
 
@@ -30,13 +31,14 @@ const Pill = styled.View`
 `;
 
 interface TypeSuggestionsProps {
-  typed: string;
+  form: OrderForm;
   onPick: (type: string) => void;
 }
 
-export function TypeSuggestions({ typed, onPick }: TypeSuggestionsProps): ReactNode {
+export function TypeSuggestions({ form, onPick }: TypeSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const recent = useShop((state) => state.book.recentTypes);
+  const typed = useFormPart(form, ({ draft }) => draft.serviceType);
   if (recent.length === 0) return null;
   return (
     <Strip
