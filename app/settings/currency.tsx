@@ -44,7 +44,7 @@ export default function CurrencyRoute(): ReactNode {
           <View style={{ marginTop: 8 }}>
             <OptionRow
               option={{ value: code, label: code, detail: name, tint: 'pending' }}
-              value={current}
+              chosen={code === current}
               onChoose={choose}
             />
           </View>

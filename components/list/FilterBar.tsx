@@ -24,17 +24,22 @@ const Tile = styled(Tappable)<{ $tint?: TintName }>`
   padding: 4px 5px;
 `;
 
+/** Apart from its tile, so that a keystroke renders five numbers and nothing around them. */
+function Count({ filter }: { filter: Filter }): ReactNode {
+  return useShop((state) => selectCounts(state)[filter]);
+}
+
 function FilterTile({ filter }: { filter: Filter }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useShopDispatch();
-  const count = useShop((state) => selectCounts(state)[filter]);
+
   const chosen = useShop((state) => state.list.filter === filter);
   const tint = chosen ? 'action' : undefined;
   const statusTint = filter === 'all' ? undefined : filter;
   return (
     <Tile $tint={tint} {...radio(chosen, () => dispatch(filterChosen(filter)))}>
       <Copy $style="title" $tint={tint ?? statusTint} $tabular>
-        {count}
+        <Count filter={filter} />
       </Copy>
       <Copy $style="tab" $color="subtle" $tint={tint}>
         {t(`status.${filter}`)}

@@ -12,11 +12,17 @@ import { Copy } from '../ui/Copy';
 import { outlined } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 
+const MIN_HEIGHT = 82;
+const GAP = 10;
+
+/** The least distance from one row to the next. */
+export const ROW_PITCH = MIN_HEIGHT + GAP;
+
 const Frame = styled.View`
   ${outlined}
   flex-flow: row wrap;
   justify-content: flex-end;
-  margin-bottom: 10px;
+  margin-bottom: ${GAP}px;
   overflow: hidden;
 `;
 
@@ -33,7 +39,7 @@ const Summary = styled(Tappable)`
   flex: 1 1 116px;
   justify-content: space-between;
   gap: 1px;
-  min-height: 82px;
+  min-height: ${MIN_HEIGHT}px;
   padding-vertical: 11px;
   padding-start: 17px;
   outline-offset: -3px;

@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 
 import type { TintName } from '@/constants/theme';
 
-import { type ChoiceProps, type Option, radio } from './choice';
+import { type ChoiceProps, type OptionProps, radio } from './choice';
 import { Copy } from './Copy';
 import { Glyph, Medallion } from './Glyph';
 import { Fill, outlined, Pile } from './layout';
@@ -18,12 +18,7 @@ export const CardButton = styled(Tappable)<{ $tint?: TintName }>`
   padding: 8px 14px;
 `;
 
-interface OptionRowProps<Value> extends Pick<ChoiceProps<Value>, 'value' | 'onChoose'> {
-  option: Option<Value>;
-}
-
-export function OptionRow<Value>({ option, value, onChoose }: OptionRowProps<Value>): ReactNode {
-  const chosen = option.value === value;
+export function OptionRow<Value>({ option, chosen, onChoose }: OptionProps<Value>): ReactNode {
   const tint = chosen ? option.tint : undefined;
   return (
     <CardButton $tint={tint} {...radio(chosen, () => onChoose(option.value))}>
@@ -47,12 +42,18 @@ export function OptionRow<Value>({ option, value, onChoose }: OptionRowProps<Val
 export function OptionList<Value extends string>({
   label,
   options,
-  ...choice
+  value,
+  onChoose,
 }: ChoiceProps<Value>): ReactNode {
   return (
     <Pile role="radiogroup" aria-label={label} $gap={8}>
       {options.map((option) => (
-        <OptionRow key={option.value} option={option} {...choice} />
+        <OptionRow
+          key={option.value}
+          option={option}
+          chosen={option.value === value}
+          onChoose={onChoose}
+        />
       ))}
     </Pile>
   );

@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 
 import type { TintName } from '@/constants/theme';
 
-import { type ChoiceProps, radio } from './choice';
+import { type ChoiceProps, type OptionProps, radio } from './choice';
 import { Copy } from './Copy';
 import { Glyph } from './Glyph';
 import { centered, outlined, WrappingRow } from './layout';
@@ -14,7 +14,7 @@ const Track = styled(WrappingRow)`
   padding: 4px;
 `;
 
-const Segment = styled(Tappable)<{ $tint?: TintName }>`
+const Frame = styled(Tappable)<{ $tint?: TintName }>`
   ${centered}
   ${outlined}
   ${({ $tint }) => ($tint ? '' : 'border-color: transparent;')}
@@ -26,30 +26,31 @@ const Segment = styled(Tappable)<{ $tint?: TintName }>`
   border-radius: 10px;
 `;
 
+function Segment<Value>({ option, chosen, onChoose }: OptionProps<Value>): ReactNode {
+  const tint = chosen ? option.tint : undefined;
+  return (
+    <Frame $tint={tint} {...radio(chosen, () => onChoose(option.value))}>
+      {option.glyph && <Glyph name={option.glyph} size={19} color="subtle" tint={tint} />}
+      <Copy $style="chip" $color="subtle" $tint={tint} $centered>
+        {option.label}
+      </Copy>
+    </Frame>
+  );
+}
+
 /** A few choices side by side, each one tap away. */
-export function Segments<Value extends string>({
-  label,
-  options,
-  value,
-  onChoose,
-}: ChoiceProps<Value>): ReactNode {
+export function Segments<Value extends string>(props: ChoiceProps<Value>): ReactNode {
+  const { label, options, value, onChoose } = props;
   return (
     <Track role="radiogroup" aria-label={label} $gap={0}>
-      {options.map((option) => {
-        const tint = option.value === value ? option.tint : undefined;
-        return (
-          <Segment
-            key={option.value}
-            $tint={tint}
-            {...radio(option.value === value, () => onChoose(option.value))}
-          >
-            {option.glyph && <Glyph name={option.glyph} size={19} color="subtle" tint={tint} />}
-            <Copy $style="chip" $color="subtle" $tint={tint} $centered>
-              {option.label}
-            </Copy>
-          </Segment>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          option={option}
+          chosen={option.value === value}
+          onChoose={onChoose}
+        />
+      ))}
     </Track>
   );
 }

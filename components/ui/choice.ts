@@ -19,6 +19,12 @@ export interface ChoiceProps<Value> {
   onChoose: (value: Value) => void;
 }
 
+export interface OptionProps<Value> {
+  option: Option<Value>;
+  chosen: boolean;
+  onChoose: (value: Value) => void;
+}
+
 interface RadioProps extends TappableProps {
   onKeyDown: (event: KeyboardEvent) => void;
 }
