@@ -60,6 +60,7 @@ const lightColors = {
   focus: '#B86E00',
   error: '#C62F2F',
   headerEdge: '#0D1B2A',
+  toastEdge: '#1E3A5F',
 };
 
 const darkColors: typeof lightColors = {
@@ -74,6 +75,7 @@ const darkColors: typeof lightColors = {
   focus: '#F5A623',
   error: '#FF9D94',
   headerEdge: '#284160',
+  toastEdge: '#62799A',
 };
 
 export type ColorRole = keyof typeof lightColors;

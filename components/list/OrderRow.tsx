@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { size } from '@/constants/theme';
@@ -35,8 +36,9 @@ const Stripe = styled.View<{ $status: Status }>`
   background-color: ${({ theme, $status }) => theme.tints[$status].edge};
 `;
 
+// With large text, the cost and chip move to a line of their own.
 const Summary = styled(Tappable)`
-  flex: 1 1 116px;
+  flex: 1 1 ${() => 116 * PixelRatio.getFontScale()}px;
   justify-content: space-between;
   gap: 1px;
   min-height: ${MIN_HEIGHT}px;

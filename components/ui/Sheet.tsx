@@ -62,7 +62,7 @@ const Heading = styled(Row)`
 `;
 
 const Buttons = styled(WrappingRow)`
-  padding: 0 ${size.gutter}px 12px;
+  padding: 10px ${size.gutter}px 12px;
 `;
 
 export function Sheet(props: SheetProps): ReactNode {
@@ -127,6 +127,7 @@ export function Sheet(props: SheetProps): ReactNode {
                   contentContainerStyle={{
                     padding: size.gutter,
                     paddingTop: subtitle ? 10 : 0,
+                    paddingBottom: buttons ? 6 : size.gutter,
                     gap: 8,
                   }}
                 >

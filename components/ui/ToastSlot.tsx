@@ -16,6 +16,7 @@ const Bar = styled.View<{ $failed: boolean }>`
   flex-flow: row wrap;
   justify-content: flex-end;
   margin: 0 ${size.gutter}px 12px;
+  border: 1px solid ${({ theme, $failed }) => theme.colors[$failed ? 'danger' : 'toastEdge']};
   border-radius: ${size.radius}px;
   background-color: ${({ theme, $failed }) => theme.colors[$failed ? 'danger' : 'toast']};
 `;
@@ -28,7 +29,7 @@ const Message = styled(Row)`
 const Action = styled(Tappable)`
   justify-content: center;
   min-height: ${size.target}px;
-  padding: 0 16px;
+  padding: 6px 16px;
 `;
 
 /** Shows the current toast. Each screen and sheet has a slot, since a modal covers all below it. */

@@ -31,7 +31,7 @@ export const de: Catalogue = {
     searchHint: 'Name, Leistung, #',
     filter: 'Nach Status filtern',
     empty: 'Noch keine Aufträge',
-    emptyBody: 'Nehmen Sie einen Auftrag an und verfolgen Sie ihn von der Theke bis zum Abschluss.',
+    emptyBody: 'Jeder Auftrag im Blick, von der Annahme bis zum Abschluss.',
     addFirst: 'Ersten Auftrag anlegen',
     noMatches: 'Keine passenden Aufträge',
     clearFilters: 'Filter zurücksetzen',
@@ -65,7 +65,7 @@ export const de: Catalogue = {
   },
   order: {
     title: 'Auftrag {{number}}',
-    created: 'Angelegt am {{date}}',
+    created: 'Erstellt {{date}}',
     menu: 'Auftragsmenü',
     customer: 'Kunde',
     confirmDelete: 'Auftrag {{number}} löschen? Das lässt sich nicht rückgängig machen.',
