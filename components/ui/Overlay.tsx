@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 
 import { motion } from '@/constants/theme';
 import type { Exit } from '@/hooks/useExit';
@@ -23,6 +23,11 @@ interface OverlayProps extends PropsWithChildren {
   onReady?: () => void;
 }
 
+const Scrim = styled.View`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
 /** The only use of react-native-modal. */
 export function Overlay({
   label,
@@ -33,7 +38,6 @@ export function Overlay({
   onReady,
   children,
 }: OverlayProps): ReactNode {
-  const { colors } = useTheme();
   const { width, height } = useSafeAreaFrame();
   const slides = kind === 'sheet';
   const inBrowser = Platform.OS === 'web';
@@ -57,7 +61,8 @@ export function Overlay({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.scrim}
+      // The library's own backdrop reads `element.ref` on the web, which React 19 reports as an error.
+      customBackdrop={<Scrim />}
       backdropOpacity={0.55}
       useNativeDriver={!inBrowser}
       deviceWidth={width}
