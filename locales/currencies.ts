@@ -5,7 +5,7 @@ import { fold } from '@/models/text';
 
 import { currencyWord } from './money';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   searchText: string;

@@ -6,7 +6,7 @@ import type { Order } from './order';
  * Orders are held in pages, in memory as in storage, so that a change copies, writes and searches
  * again one page however many orders the shop has. Part of the stored format.
  */
-export const PAGE_SIZE = 250;
+const PAGE_SIZE = 250;
 
 /** The orders of one run of `PAGE_SIZE` numbers, lowest first. Never changed in place. */
 export type Page = readonly Order[];

@@ -22,7 +22,7 @@ const MAX_TIMELINE_CHARACTERS = 650_000;
 export class TimelineFullError extends Error {}
 
 /** The book on both sides of one change to one order. */
-export interface OrderChange {
+interface OrderChange {
   before: Book;
   after: Book;
   order: Order;

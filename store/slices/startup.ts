@@ -5,7 +5,7 @@ import type { Resettable } from '@/storage/readBook';
 import { bookOpened } from '../events';
 import type { ClaimObstacle } from '../services';
 
-export type Obstacle = ClaimObstacle | 'readFailed' | 'newerFormat';
+type Obstacle = ClaimObstacle | 'readFailed' | 'newerFormat';
 
 interface Startup {
   phase: 'opening' | 'ready' | Obstacle;

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { changeFailed, changeSaved, type Failure, type Receipt } from '../events';
 
-export type ToastContent = Receipt | { kind: 'failed'; failure: Failure };
+type ToastContent = Receipt | { kind: 'failed'; failure: Failure };
 
 /** Speaks of the latest change only, so an Undo never outlives the change that it would undo. */
 export const toastSlice = createSlice({

@@ -6,7 +6,7 @@ import type { KeyValueStore } from '@/storage/keyValueStore';
 import { FaultyDisk, Killed } from './faultyDisk';
 import { NATIVE_STORES, type NativeStore } from './nativeStores';
 
-export type Platform = keyof typeof NATIVE_STORES;
+type Platform = keyof typeof NATIVE_STORES;
 export const PLATFORMS = Object.keys(NATIVE_STORES) as Platform[];
 
 /** AsyncStorage as one run of the app sees it. Plan its faults on `disk`. */
