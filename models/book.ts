@@ -1,7 +1,7 @@
 import type { Order } from './order';
 import { findOrder, type Page, pageIndexOf, pageWith } from './pages';
 import type { Preferences } from './preferences';
-import { type RecentType, withRecentType } from './recentTypes';
+import { type RecentType, withoutUnusedType, withRecentType } from './recentTypes';
 
 /** All that the shop has saved, except the timelines, which are read one order at a time. */
 export interface Book {
@@ -26,20 +26,17 @@ export function emptyBook(currency: string): Book {
 function withSlot(book: Book, number: number, order: Order | null): Book {
   const pages = [...book.pages];
   pages[pageIndexOf(number)] = pageWith(book.pages, number, order);
-  return { ...book, pages };
+  const former = findOrder(book.pages, number)?.serviceType;
+  if (former === order?.serviceType) return { ...book, pages };
+  const kept = former ? withoutUnusedType(book.recentTypes, former, pages) : book.recentTypes;
+  const recentTypes = order ? withRecentType(kept, order.serviceType, order.updatedAt) : kept;
+  return { ...book, pages, recentTypes };
 }
 
 /** The book with a new or changed order in it. */
 export function withOrder(book: Book, order: Order): Book {
-  const { number, serviceType, updatedAt } = order;
-  const sameType = serviceType === findOrder(book.pages, number)?.serviceType;
-  return {
-    ...withSlot(book, number, order),
-    nextOrderNumber: Math.max(book.nextOrderNumber, number + 1),
-    recentTypes: sameType
-      ? book.recentTypes
-      : withRecentType(book.recentTypes, serviceType, updatedAt),
-  };
+  const nextOrderNumber = Math.max(book.nextOrderNumber, order.number + 1);
+  return { ...withSlot(book, order.number, order), nextOrderNumber };
 }
 
 /** The counter stays where it is, so the number is never given out again. */

@@ -1,5 +1,7 @@
+import memoize from 'lodash/memoize';
 import uniqBy from 'lodash/uniqBy';
 
+import type { Page } from './pages';
 import { fold } from './text';
 
 const KEPT = 10;
@@ -13,6 +15,18 @@ export interface RecentType {
 export function withRecentType(recent: RecentType[], value: string, at: string): RecentType[] {
   if (!value) return recent;
   return uniqBy([{ value, lastUsedAt: at }, ...recent], (type) => fold(type.value)).slice(0, KEPT);
+}
+
+/** Stops suggesting a type that no order has any longer, such as a corrected typo. */
+export function withoutUnusedType(
+  recent: RecentType[],
+  value: string,
+  pages: readonly Page[],
+): RecentType[] {
+  const rest = recent.filter((type) => type.value !== value);
+  const isSameType = memoize((other: string) => fold(other) === fold(value));
+  const isUsedOn = (page: Page): boolean => page.some((order) => isSameType(order.serviceType));
+  return rest.length === recent.length || pages.some(isUsedOn) ? recent : rest;
 }
 
 export function suggestTypes(recent: RecentType[], typed: string): string[] {

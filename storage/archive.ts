@@ -61,14 +61,10 @@ export class Archive {
   }
 
   async update(change: OrderChange, timeline: TimelineEntry[]): Promise<void> {
-    const { before, after, order } = change;
     const text = JSON.stringify(timeline);
     if (text.length > MAX_TIMELINE_CHARACTERS) throw new TimelineFullError();
-    await this.storage.setItem(timelineKey(order.id), text);
+    await this.storage.setItem(timelineKey(change.order.id), text);
     await this.commit(change);
-    if (after.recentTypes !== before.recentTypes) {
-      await this.write(RECENT_TYPES_KEY, after.recentTypes).catch(noop);
-    }
   }
 
   async remove(change: OrderChange): Promise<void> {
@@ -102,9 +98,12 @@ export class Archive {
     }
   }
 
-  private commit({ after, order }: OrderChange): Promise<void> {
+  private async commit({ before, after, order }: OrderChange): Promise<void> {
     const index = pageIndexOf(order.number);
-    return this.write(pageKey(index), after.pages[index]);
+    await this.write(pageKey(index), after.pages[index]);
+    if (after.recentTypes !== before.recentTypes) {
+      await this.write(RECENT_TYPES_KEY, after.recentTypes).catch(noop);
+    }
   }
 
   private write(key: string, value: unknown): Promise<void> {

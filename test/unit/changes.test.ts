@@ -104,3 +104,15 @@ test('the ten latest service types are kept, newest first, in their latest spell
   const older = [...'JIHGFEDBA'].map((letter) => `Job ${letter}`);
   expect(recentTypes.map(({ value }) => value)).toEqual(['JOB  c', ...older]);
 });
+
+test('a service type that no order has any longer is not suggested', async () => {
+  const suggested = async () =>
+    (await openShop(storage)).getState().book.recentTypes.map(({ value }) => value);
+  await store.dispatch(createOrder(details('Lena', { serviceType: 'Phnoe scren' })));
+  await store.dispatch(editOrder(2, ANA));
+  expect(await suggested()).toEqual(['Phone screen']);
+  await store.dispatch(deleteOrder(2));
+  expect(await suggested()).toEqual(['Phone screen']);
+  await store.dispatch(deleteOrder(1));
+  expect(await suggested()).toEqual([]);
+});
