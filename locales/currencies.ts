@@ -15,12 +15,12 @@ const currenciesIn = memoize((tag: string): Currency[] =>
   [...new Set(Object.values(countryToCurrency))].sort().map((code) => {
     const word = currencyWord(tag, code, 'name');
     const name = word.charAt(0).toUpperCase() + word.slice(1);
-    const searchText = [code, name, currencyWord(tag, code, 'symbol')].map(fold).join('\n');
+    const searchText = fold(`${code} ${name}`);
     return { code, name, searchText };
   }),
 );
 
-/** The currencies whose code, name or symbol holds `query`, by code, with `first` ahead of all. */
+/** The currencies whose code or name holds `query`, by code, with `first` ahead of all. */
 export function findCurrencies(tag: string, query: string, first: string): Currency[] {
   const needle = fold(query);
   const found = currenciesIn(tag).filter(({ searchText }) => searchText.includes(needle));

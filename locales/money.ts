@@ -1,6 +1,8 @@
 import type { CostNotation } from '@/models/cost';
 import { INVISIBLE } from '@/models/text';
 
+import { inLatinFigures } from './latinFigures';
+
 export interface MoneyFormats {
   /** A cost with its currency. */
   price: (cost: number) => string;
@@ -42,11 +44,11 @@ export function moneyFormats(tag: string, currency: string): MoneyFormats {
       });
     const whole = withDigits(usual);
     const fractional = usual < 2 ? withDigits(2) : whole;
-    return (cost) => (cost % 100 === 0 ? whole : fractional).format(cost / 100);
+    return (cost) => inLatinFigures((cost % 100 === 0 ? whole : fractional).format(cost / 100));
   }
 
   const figure = formatter({}, Math.min(decimals, 2));
-  const [groupMark = ',', decimalMark = '.'] = figure(12_345_50).match(/[^\d٠-٩]/g) ?? [];
+  const [groupMark = ',', decimalMark = '.'] = figure(12_345_50).match(/\D/g) ?? [];
   const symbol = currencyWord(tag, currency, 'symbol');
   // People type a plain "$" where the locale writes "CA$" or "R$".
   const signs = [currency, symbol, ...(symbol.match(/[$£¥]/) ?? [])];

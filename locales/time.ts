@@ -4,6 +4,8 @@ import memoize from 'lodash/memoize';
 
 import type { Language } from '@/models/preferences';
 
+import { inLatinFigures } from './latinFigures';
+
 export interface TimeFormats {
   dateTime: (moment: string) => string;
   /** How long before `now` the moment was. A moment in the future reads as "now". */
@@ -51,7 +53,7 @@ export function timeFormats(
     String,
   );
   return {
-    dateTime: (moment) => dateTime.format(Date.parse(moment)),
+    dateTime: (moment) => inLatinFigures(dateTime.format(Date.parse(moment))),
     age: (moment, now) => spell(spanBetween(Date.parse(moment), now)),
   };
 }

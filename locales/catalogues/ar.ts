@@ -52,7 +52,7 @@ export const ar: Catalogue<'zero' | 'two' | 'few' | 'many'> = {
     more: 'المزيد',
     saveAndAdd: 'حفظ وإضافة آخر',
     recentTypes: 'المستخدمة مؤخرًا',
-    heldBack: 'لم يُحفظ بعد، وسيعود إلى النموذج بعد هذا الطلب:',
+    heldBack: 'لم يُحفظ بعد، وهو التالي في النموذج:',
   },
   problem: {
     nameMissing: 'أدخل اسم العميل.',

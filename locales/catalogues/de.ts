@@ -28,7 +28,7 @@ export const de: Catalogue = {
   list: {
     add: 'Auftrag anlegen',
     search: 'Aufträge suchen',
-    searchHint: 'Name, Leistung, #',
+    searchHint: 'Name, Leistung, Nr.',
     filter: 'Nach Status filtern',
     empty: 'Noch keine Aufträge',
     emptyBody: 'Jeder Auftrag im Blick, von der Annahme bis zum Abschluss.',
@@ -48,7 +48,7 @@ export const de: Catalogue = {
     more: 'Mehr',
     saveAndAdd: 'Speichern & neu',
     recentTypes: 'Zuletzt verwendet',
-    heldBack: 'Noch nicht gespeichert. Kommt nach diesem Auftrag zurück ins Formular:',
+    heldBack: 'Noch nicht gespeichert, folgt als Nächstes im Formular:',
   },
   problem: {
     nameMissing: 'Geben Sie den Kundennamen ein.',
@@ -65,7 +65,7 @@ export const de: Catalogue = {
   },
   order: {
     title: 'Auftrag {{number}}',
-    created: 'Erstellt {{date}}',
+    created: 'Angelegt {{date}}',
     menu: 'Auftragsmenü',
     customer: 'Kunde',
     confirmDelete: 'Auftrag {{number}} löschen? Das lässt sich nicht rückgängig machen.',
@@ -94,7 +94,7 @@ export const de: Catalogue = {
     restartNeeded:
       'Speichern fehlgeschlagen. Schließen Sie Benchtag ganz und öffnen Sie es wieder.',
     timelineDamaged:
-      'Der Verlauf dieses Auftrags ist beschädigt, daher lässt er sich nicht ändern. Sie können den Auftrag noch ansehen oder löschen.',
+      'Der Verlauf dieses Auftrags ist beschädigt, daher lässt sich der Auftrag nicht ändern. Sie können ihn noch ansehen oder löschen.',
     timelineUnreadable:
       'Der Verlauf dieses Auftrags ließ sich nicht lesen. Es wurde nichts geändert.',
     timelineFull:

@@ -46,7 +46,7 @@ export const en = {
     more: 'More',
     saveAndAdd: 'Save & add another',
     recentTypes: 'Recently used',
-    heldBack: 'Not saved yet. It returns to the form after this order:',
+    heldBack: 'Not saved yet, and next in the form:',
   },
   problem: {
     nameMissing: 'Enter the customer’s name.',

@@ -49,7 +49,7 @@ export const es: Catalogue<'many'> = {
     more: 'Más',
     saveAndAdd: 'Guardar y añadir otra',
     recentTypes: 'Usados hace poco',
-    heldBack: 'Aún sin guardar. Volverá al formulario después de esta orden:',
+    heldBack: 'Aún sin guardar, y siguiente en el formulario:',
   },
   problem: {
     nameMissing: 'Escribe el nombre del cliente.',
@@ -93,7 +93,7 @@ export const es: Catalogue<'many'> = {
     writeFailed: 'No se pudo guardar. Libera espacio e inténtalo de nuevo.',
     restartNeeded: 'No se pudo guardar. Cierra Benchtag por completo y vuelve a abrirlo.',
     timelineDamaged:
-      'El historial de esta orden está dañado, así que no se puede modificar. Aún puedes consultarla o eliminarla.',
+      'El historial de esta orden está dañado, así que la orden no se puede modificar. Aún puedes consultarla o eliminarla.',
     timelineUnreadable: 'No se pudo leer el historial de esta orden. No se cambió nada.',
     timelineFull:
       'El historial de esta orden está lleno. Añade otra orden para continuar el trabajo.',

@@ -29,7 +29,7 @@ export const fr: Catalogue<'many'> = {
   list: {
     add: 'Ajouter une commande',
     search: 'Rechercher une commande',
-    searchHint: 'Chercher nom, service ou #',
+    searchHint: 'Chercher nom, service ou n°',
     filter: 'Filtrer par statut',
     empty: 'Pas encore de commande',
     emptyBody: 'Prenez un travail en charge et suivez-le du comptoir jusqu’à la fin.',
@@ -47,9 +47,9 @@ export const fr: Catalogue<'many'> = {
     newOrder: 'Nouvelle commande',
     editOrder: 'Modifier la commande {{number}}',
     more: 'Plus',
-    saveAndAdd: 'Enregistrer et continuer',
+    saveAndAdd: 'Enregistrer et ajouter',
     recentTypes: 'Utilisés récemment',
-    heldBack: 'Pas encore enregistrée. Elle revient dans le formulaire après celle-ci\u00a0:',
+    heldBack: 'Pas encore enregistrée, et prochaine dans le formulaire\u00a0:',
   },
   problem: {
     nameMissing: 'Saisissez le nom du client.',

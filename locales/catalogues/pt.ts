@@ -29,7 +29,7 @@ export const pt: Catalogue<'many'> = {
   list: {
     add: 'Adicionar ordem',
     search: 'Buscar ordens',
-    searchHint: 'Buscar nome, serviço ou #',
+    searchHint: 'Buscar nome, serviço ou nº',
     filter: 'Filtrar por status',
     empty: 'Ainda não há ordens',
     emptyBody: 'Receba um serviço e acompanhe-o do balcão até a conclusão.',
@@ -49,7 +49,7 @@ export const pt: Catalogue<'many'> = {
     more: 'Mais',
     saveAndAdd: 'Salvar e criar outra',
     recentTypes: 'Usados recentemente',
-    heldBack: 'Ainda não foi salva. Volta ao formulário depois desta ordem:',
+    heldBack: 'Ainda não salva, e a próxima no formulário:',
   },
   problem: {
     nameMissing: 'Digite o nome do cliente.',

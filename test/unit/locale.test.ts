@@ -1,6 +1,8 @@
 import { CATALOGUES } from '@/locales/catalogues';
 import { activeLanguage, homeCurrency } from '@/locales/device';
 import { createFormats } from '@/locales/formats';
+import { moneyFormats } from '@/locales/money';
+import { timeFormats } from '@/locales/time';
 import { translatorFor } from '@/locales/translator';
 import { LANGUAGES } from '@/models/preferences';
 import { createOrder } from '@/store/changes';
@@ -81,4 +83,10 @@ test('Arabic counts orders in its own plural forms', () => {
     '3 طلبات',
     '11 طلبًا',
   ]);
+});
+
+test('figures stay Latin on an engine that answers in Arabic digits', () => {
+  const tag = 'ar-EG-u-nu-arab';
+  expect(moneyFormats(tag, 'EGP').figure(124050)).toBe('1,240.50');
+  expect(timeFormats('ar', tag, true).dateTime('2027-01-07T15:04')).toMatch(/7 يناير 2027.*15:04/);
 });
