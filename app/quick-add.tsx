@@ -27,6 +27,7 @@ export default function QuickAddRoute(): ReactNode {
       exit={exit}
       onDismiss={() => guard.attempt(close)}
       onReady={() => form.focus('customerName')}
+      isTypingAtEnd={() => form.hasFocus('note')}
       dialog={guard.question && <DiscardDialog {...guard.question} />}
       buttons={
         <>

@@ -34,6 +34,10 @@ export class OrderForm {
     this.inputs.get(field)?.focus();
   }
 
+  hasFocus(field: DetailField): boolean {
+    return this.inputs.get(field)?.isFocused() ?? false;
+  }
+
   show(draft: Draft, problems: DraftProblems = {}): void {
     this.draft = draft;
     this.problems = problems;

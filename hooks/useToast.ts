@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { changeStatus } from '@/store/changes';
-import { toastExpired } from '@/store/slices/toast';
+import { toastEnded } from '@/store/slices/toast';
 
 import { useFormats, useShop, useShopDispatch } from './useShop';
 
@@ -44,7 +44,7 @@ export function useToastLifetime(): void {
   useEffect(() => {
     if (!toast || !message) return;
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => dispatch(toastExpired()), SHOWN_MS);
+    const timer = setTimeout(() => dispatch(toastEnded()), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [dispatch, toast, message]);
 }

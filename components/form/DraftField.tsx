@@ -38,6 +38,8 @@ export function DraftField(props: DraftFieldProps): ReactNode {
       value={text}
       error={problem && t(`problem.${problem}`, amounts)}
       maxLength={field === 'estimatedCost' ? undefined : MAX_LENGTH[field]}
+      // iOS applies a pending correction on blur, over a picked chip or into the next order.
+      autoCorrect={false}
       onChangeText={(typed) => !frozen && form.type(field, typed)}
       enterKeyHint={next ? 'next' : 'done'}
       onSubmitEditing={() => (next ? form.focus(next) : onSubmit())}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -22,6 +22,7 @@ export function EditForm({ order }: { order: Order }): ReactNode {
   const { orderNumber, notation } = useFormats();
   const dispatch = useShopDispatch();
   const column = useScrollingColumn();
+  const scroller = useRef<ScrollView>(null);
   const { form, edited } = useOrderForm(draftOf(order, notation));
   const [stage, setStage] = useState<'typing' | 'writing' | 'done'>('typing');
   const guard = useDiscardGuard(edited && stage !== 'done');
@@ -44,7 +45,11 @@ export function EditForm({ order }: { order: Order }): ReactNode {
       bar={<BackBar title={t('form.editOrder', { number: orderNumber(order.number) })} />}
       footer={<Button label={t('action.save')} onPress={save} />}
     >
-      <ScrollView {...column}>
+      <ScrollView
+        ref={scroller}
+        onLayout={() => form.hasFocus('note') && scroller.current?.scrollToEnd()}
+        {...column}
+      >
         <OrderFields form={form} frozen={stage !== 'typing'} withNote onSubmit={save} />
       </ScrollView>
       {guard.question && <DiscardDialog {...guard.question} />}

@@ -51,11 +51,12 @@ export function OrderFields({ withNote, ...shared }: OrderFieldsProps): ReactNod
         next="serviceType"
         required
         autoCapitalize="words"
-        autoCorrect={false}
       />
       <DraftField {...shared} field="serviceType" next="estimatedCost" />
       <TypeSuggestions form={form} onPick={pickType} />
       <DraftField
+        // iOS labels the button above the pad only once.
+        key={String(showsNote)}
         {...shared}
         field="estimatedCost"
         next={showsNote ? 'note' : undefined}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,13 +5,12 @@ import { useTheme } from 'styled-components/native';
 
 import { size } from '@/constants/theme';
 
+import { openQuickAdd } from '../shell/navigation';
 import { GlyphButton } from '../ui/GlyphButton';
 import { useColumnMargin } from '../ui/column';
 
 /** How much of the screen's bottom the button takes. */
 export const ADD_BUTTON_ROOM = size.addButton + size.gutter;
-
-export const openQuickAdd = (): void => router.navigate('/quick-add');
 
 export function AddButton(): ReactNode {
   const { t } = useTranslation();

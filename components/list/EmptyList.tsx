@@ -6,11 +6,12 @@ import { useShop, useShopDispatch } from '@/hooks/useShop';
 import { selectHasOrders } from '@/store/selectors';
 import { filtersCleared } from '@/store/slices/list';
 
+import { openQuickAdd } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { useScrollingColumn } from '../ui/column';
 import { Medallion } from '../ui/Glyph';
 import { Placard } from '../ui/Placard';
-import { ADD_BUTTON_ROOM, openQuickAdd } from './AddButton';
+import { ADD_BUTTON_ROOM } from './AddButton';
 import { DamageNotices } from './DamageNotices';
 import { TagsPicture } from './TagsPicture';
 

@@ -36,9 +36,11 @@ const Stripe = styled.View<{ $status: Status }>`
   background-color: ${({ theme, $status }) => theme.tints[$status].edge};
 `;
 
-// With large text, the cost and chip move to a line of their own.
+// With large text, the cost and chip move to a line of their own. Yoga wraps only if this
+// cannot shrink.
 const Summary = styled(Tappable)`
-  flex: 1 1 ${() => 116 * PixelRatio.getFontScale()}px;
+  flex: 1 0 ${() => 116 * PixelRatio.getFontScale()}px;
+  max-width: 100%;
   justify-content: space-between;
   gap: 1px;
   min-height: ${MIN_HEIGHT}px;
@@ -48,17 +50,19 @@ const Summary = styled(Tappable)`
 `;
 
 const Side = styled.View`
-  align-items: flex-end;
-  justify-content: space-between;
   max-width: 100%;
-  padding: 8px 0 2px;
+  padding-bottom: 2px;
 `;
 
-const Price = styled(Copy)`
-  padding: 3px 12px 0;
+// More room to open the order by touch. The summary speaks for it.
+const PriceTarget = styled(Tappable)`
+  flex-grow: 1;
+  align-items: flex-end;
+  padding: 11px 12px 0;
 `;
 
 const ChipTarget = styled(Tappable)`
+  align-items: flex-end;
   justify-content: center;
   min-height: ${size.target}px;
   padding: 4px 12px;
@@ -94,15 +98,11 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }): Rea
         </Copy>
       </Summary>
       <Side>
-        <Price
-          aria-hidden
-          $style="strong"
-          $color={price ? 'text' : 'subtle'}
-          $tabular
-          onPress={open}
-        >
-          {price ?? '—'}
-        </Price>
+        <PriceTarget aria-hidden role={undefined} tabIndex={-1} onPress={open}>
+          <Copy $style="strong" $color={price ? 'text' : 'subtle'} $tabular>
+            {price ?? '—'}
+          </Copy>
+        </PriceTarget>
         <ChipTarget
           accessibilityHint={t('status.change')}
           aria-haspopup="dialog"

@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native';
 
 import { Copy } from '../ui/Copy';
 import { Glyph, type GlyphName, Medallion } from '../ui/Glyph';
-import { CardButton } from '../ui/OptionList';
+import { CardButton } from '../ui/CardButton';
 
 interface SettingLinkProps {
   glyph: GlyphName;

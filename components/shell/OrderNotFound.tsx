@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DeadEnd } from './DeadEnd';
-
-export const backToOrders = (): void => router.dismissTo('/');
+import { backToOrders } from './navigation';
 
 export function OrderNotFound(): ReactNode {
   return <DeadEnd reason="orderNotFound" onPress={backToOrders} />;

@@ -9,7 +9,8 @@ import { Button } from './Button';
 import { Copy } from './Copy';
 import { type GlyphName, Medallion } from './Glyph';
 import { WrappingRow } from './layout';
-import { Backdrop, Overlay } from './Overlay';
+import { Overlay } from './Overlay';
+import { Backdrop } from './TapArea';
 
 interface DialogProps {
   glyph: GlyphName;

@@ -9,7 +9,8 @@ import { useColumnMargin } from './column';
 import { Copy } from './Copy';
 import { Glyph, type GlyphName } from './Glyph';
 import { outlined } from './layout';
-import { Backdrop, Overlay } from './Overlay';
+import { Overlay } from './Overlay';
+import { Backdrop } from './TapArea';
 import { Tappable } from './Tappable';
 
 export interface MenuItem {

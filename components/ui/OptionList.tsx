@@ -1,22 +1,10 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
 
-import type { TintName } from '@/constants/theme';
-
+import { CardButton } from './CardButton';
 import { type ChoiceProps, type OptionProps, radio } from './choice';
 import { Copy } from './Copy';
 import { Glyph, Medallion } from './Glyph';
-import { Fill, outlined, Pile } from './layout';
-import { Tappable } from './Tappable';
-
-export const CardButton = styled(Tappable)<{ $tint?: TintName }>`
-  ${outlined}
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: 56px;
-  padding: 8px 14px;
-`;
+import { Fill, Pile } from './layout';
 
 export function OptionRow<Value>({ option, chosen, onChoose }: OptionProps<Value>): ReactNode {
   const tint = chosen ? option.tint : undefined;

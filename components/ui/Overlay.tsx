@@ -23,6 +23,9 @@ interface OverlayProps extends PropsWithChildren {
   onReady?: () => void;
 }
 
+/** The library reports a modal hidden before iOS has taken it down and can show the next. */
+const IOS_DISMISSAL_MS = 100;
+
 const Scrim = styled.View`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.scrim};
@@ -41,6 +44,7 @@ export function Overlay({
   const { width, height } = useSafeAreaFrame();
   const slides = kind === 'sheet';
   const inBrowser = Platform.OS === 'web';
+  const waitsForIos = Platform.OS === 'ios' && !slides;
   // The library reads 0 as "use the default".
   const duration = useReducedMotion() ? 1 : motion[slides ? 'slide' : 'fade'];
   return (
@@ -52,7 +56,7 @@ export function Overlay({
       coverScreen={inBrowser || !slides}
 
       isVisible={exit.open}
-      onModalHide={exit.onHidden}
+      onModalHide={waitsForIos ? () => setTimeout(exit.onHidden, IOS_DISMISSAL_MS) : exit.onHidden}
       onBackButtonPress={onDismiss}
       onAccessibilityEscape={onDismiss}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
@@ -74,15 +78,3 @@ export function Overlay({
     </Modal>
   );
 }
-
-/** Takes the taps outside an overlay's panel. Keyboards and screen readers have its own buttons. */
-export const Backdrop = styled.View.attrs<{ onTap: () => void }>(({ onTap }) => ({
-  onStartShouldSetResponder: () => true,
-  onResponderRelease: onTap,
-}))`
-  position: absolute;
-  top: 0;
-  bottom: 0;
-  start: 0;
-  end: 0;
-`;

@@ -1,13 +1,12 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 import { styled } from 'styled-components/native';
 
-import { motion, size } from '@/constants/theme';
+import { size } from '@/constants/theme';
 import type { Exit } from '@/hooks/useExit';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -15,12 +14,10 @@ import { centeredColumn } from './column';
 import { Copy } from './Copy';
 import { GlyphButton } from './GlyphButton';
 import { Fill, Row, WrappingRow } from './layout';
-import { Backdrop, Overlay } from './Overlay';
+import { Overlay } from './Overlay';
+import { Backdrop } from './TapArea';
 import { ToastSlot } from './ToastSlot';
-
-const DISMISS_DISTANCE = 80;
-/** A flick counts for the distance that it would cover in this many seconds. */
-const FLICK_SECONDS = 0.1;
+import { useSwipeDown } from './useSwipeDown';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -29,6 +26,8 @@ interface SheetProps extends PropsWithChildren {
   /** The operator asked to close: by swipe, backdrop, Close or Back. */
   onDismiss: () => void;
   onReady?: () => void;
+  /** Whether the last field is being typed in. iOS does not scroll to a multiline input by itself. */
+  isTypingAtEnd?: () => boolean;
   /** Stay in view while the content scrolls. */
   buttons?: ReactNode;
   /** Opens over the sheet, from inside it, because iOS cannot show two modals side by side. */
@@ -38,6 +37,13 @@ interface SheetProps extends PropsWithChildren {
 const Stage = styled.View`
   flex: 1;
   justify-content: flex-end;
+`;
+
+// A toast sits just above the sheet or, where there is no room, over its top. It never moves it.
+const Headroom = styled.View`
+  flex: 1 0 0px;
+  z-index: 1;
+  pointer-events: box-none;
 `;
 
 const Panel = styled.View`
@@ -66,27 +72,19 @@ const Buttons = styled(WrappingRow)`
 `;
 
 export function Sheet(props: SheetProps): ReactNode {
-  const { title, subtitle, exit, onDismiss, onReady, buttons, dialog, children } = props;
+  const { title, subtitle, exit, onDismiss, onReady, isTypingAtEnd, buttons, dialog, children } =
+    props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
   const [needed, setNeeded] = useState(0);
 
-  const drag = useSharedValue(0);
-  const dragged = useAnimatedStyle(() => ({ transform: [{ translateY: drag.get() }] }));
-  const swipe = Gesture.Pan()
-    .activeOffsetY(14)
-    .failOffsetX([-24, 24])
-    .onUpdate(({ translationY }) => {
-      'worklet';
-      drag.set(Math.max(translationY, 0));
-    })
-    .onEnd(({ translationY, velocityY }, completed) => {
-      'worklet';
-      const far = translationY + velocityY * FLICK_SECONDS > DISMISS_DISTANCE;
-      if (completed && far) scheduleOnRN(onDismiss);
-      drag.set(withTiming(0, { duration: motion.slide }));
-    });
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isTypingAtEnd?.()) scroller.current?.scrollToEnd();
+  }, [isTypingAtEnd, room, needed]);
+
+  const { swipe, dragged } = useSwipeDown(onDismiss);
 
   return (
     <Overlay
@@ -100,7 +98,9 @@ export function Sheet(props: SheetProps): ReactNode {
       <AboveKeyboard>
         <Stage style={{ paddingTop: insets.top + 8 }}>
           <Backdrop onTap={onDismiss} />
-          <ToastSlot />
+          <Headroom>
+            <ToastSlot />
+          </Headroom>
           <GestureDetector gesture={swipe} enableContextMenu>
             <Animated.View style={[centeredColumn, { flexShrink: 1 }, dragged]}>
               <Panel style={{ paddingBottom: insets.bottom }}>
@@ -119,6 +119,7 @@ export function Sheet(props: SheetProps): ReactNode {
                   <GlyphButton glyph="x" label={t('action.close')} onPress={onDismiss} />
                 </Heading>
                 <ScrollView
+                  ref={scroller}
                   keyboardShouldPersistTaps="handled"
                   // Content that fits leaves vertical drags to the swipe.
                   scrollEnabled={needed > room + 1}

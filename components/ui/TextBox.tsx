@@ -5,6 +5,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { type ColorRole, size } from '@/constants/theme';
 
 import { fontOf } from './Copy';
+import { forgetTap } from './doubleTap';
 
 const GROUNDS = {
   surface: { fill: 'surface', edge: 'fieldBorder', focus: 'focus', ink: 'text', hint: 'subtle' },
@@ -27,7 +28,7 @@ export interface TextBoxProps extends TextInputProps {
 }
 
 const Frame = styled.View<{ $fill: ColorRole; $edge: ColorRole }>`
-  flex: 1 1 130px;
+  flex: 1 0 130px;
   flex-direction: row;
   align-items: center;
   border: ${size.border}px solid ${({ theme, $edge }) => theme.colors[$edge]};
@@ -77,6 +78,7 @@ export function TextBox(props: TextBoxProps): ReactNode {
         // The web has no `submitBehavior`, and submits a multiline input only with this.
         blurOnSubmit={Boolean(input.multiline)}
         {...input}
+        onChange={forgetTap}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

@@ -4,15 +4,18 @@ import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { size } from '@/constants/theme';
+import { useShopDispatch } from '@/hooks/useShop';
 import { useToast } from '@/hooks/useToast';
+import { toastEnded } from '@/store/slices/toast';
 
 import { centeredColumn } from './column';
 import { Copy } from './Copy';
 import { Glyph } from './Glyph';
 import { Row } from './layout';
+import { TapArea } from './TapArea';
 import { Tappable } from './Tappable';
 
-const Bar = styled.View<{ $failed: boolean }>`
+const Bar = styled(TapArea)<{ $failed: boolean }>`
   flex-flow: row wrap;
   justify-content: flex-end;
   margin: 0 ${size.gutter}px 12px;
@@ -22,7 +25,7 @@ const Bar = styled.View<{ $failed: boolean }>`
 `;
 
 const Message = styled(Row)`
-  flex: 1 1 160px;
+  flex: 1 0 150px;
   padding: 12px 14px;
 `;
 
@@ -35,12 +38,13 @@ const Action = styled(Tappable)`
 /** Shows the current toast. Each screen and sheet has a slot, since a modal covers all below it. */
 export function ToastSlot(): ReactNode {
   const toast = useToast();
+  const dispatch = useShopDispatch();
   const onTop = useIsFocused();
   if (!toast || !onTop) return null;
   const { message, failed, action } = toast;
   return (
-    <View style={centeredColumn}>
-      <Bar role="alert" $failed={failed}>
+    <View style={[centeredColumn, { marginTop: 'auto' }]}>
+      <Bar role="alert" $failed={failed} onTap={() => dispatch(toastEnded())}>
         <Message $gap={10}>
           <Glyph name={failed ? 'alert-circle' : 'check-circle'} size={18} color="onStrong" />
           <Copy $style="action" $color="onStrong">

@@ -8,7 +8,7 @@ type ToastContent = Receipt | { kind: 'failed'; failure: Failure };
 export const toastSlice = createSlice({
   name: 'toast',
   initialState: null as ToastContent | null,
-  reducers: { toastExpired: () => null },
+  reducers: { toastEnded: () => null },
   extraReducers: (builder) => {
     builder
       .addCase(changeSaved, (_, { payload }) => payload.receipt ?? null)
@@ -16,4 +16,4 @@ export const toastSlice = createSlice({
   },
 });
 
-export const { toastExpired } = toastSlice.actions;
+export const { toastEnded } = toastSlice.actions;

@@ -21,6 +21,7 @@ function smallTargets(page) {
     .or(page.getByRole('textbox'));
   return controls.evaluateAll((all) =>
     all
+      .filter((control) => control.isConnected)
       .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
       .map((control) => control.ariaLabel ?? control.textContent),
   );

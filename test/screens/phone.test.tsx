@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, StyleSheet } from 'react-native';
 
 import { changeStatus } from '@/store/changes';
@@ -48,4 +48,17 @@ test('a status change renders one row, not the list', async () => {
   const price = jest.spyOn(selectFormats(store.getState()), 'price');
   await act(() => store.dispatch(changeStatus(2, 'problem')));
   expect(price.mock.calls).toEqual([[2]]);
+});
+
+test('the second touch of a double tap changes no status, and a later one does', async () => {
+  await renderApp([ANA]);
+  const touch = (role, name) =>
+    fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX: 150, pageY: 300 } });
+  touch('button', /Ana Ruiz/);
+  await pass(150);
+  for (const entries of [1, 2]) {
+    touch('radio', 'Problem');
+    await pass();
+    expect(screen.getAllByRole('article')).toHaveLength(entries);
+  }
 });

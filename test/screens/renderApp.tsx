@@ -16,7 +16,8 @@ export async function pass(milliseconds = 500) {
     await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
-export const tap = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
+export const tap = (name, role = 'button') =>
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} });
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 /** Renders the whole app as it is on iOS, two hours after these orders were taken in. */

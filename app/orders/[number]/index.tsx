@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { OrderDetail } from '@/components/detail/OrderDetail';
-import { backToOrders, OrderNotFound } from '@/components/shell/OrderNotFound';
+import { backToOrders } from '@/components/shell/navigation';
+import { OrderNotFound } from '@/components/shell/OrderNotFound';
 import { useRouteOrder } from '@/hooks/useRouteOrder';
 import { useShopDispatch } from '@/hooks/useShop';
 import { deleteOrder } from '@/store/changes';

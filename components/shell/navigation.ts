@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export const backToOrders = (): void => router.dismissTo('/');
+
+export const openQuickAdd = (): void => router.navigate('/quick-add');
