@@ -12,15 +12,15 @@ interface Listed {
 }
 
 /**
- * The orders to list. In a new view the `rowsInView` at the top change at once; the rows below the
- * screen follow in a render that the next keystroke may interrupt.
+ * The orders to list. In a new view the `rowsInView` at the top change at once. All else follows in
+ * a render that input may interrupt: rows below the screen, and a row changed from another screen.
  */
 export function useListedOrders(rowsInView: number): Listed {
   const orders = useShop(selectListedOrders);
   const view = useShop(({ list, book }) => [book.nextOrderNumber, list.filter, list.query].join());
   const earlierOrders = useDeferredValue(orders);
   const earlierView = useDeferredValue(view);
-  if (earlierView === view) return { orders, view };
+  if (earlierView === view) return { orders: earlierOrders, view };
   const belowScreen = earlierOrders.slice(rowsInView, orders.length);
   return { orders: orders.slice(0, rowsInView).concat(belowScreen), view };
 }

@@ -26,7 +26,8 @@ const Bar = styled(TapArea)<{ $failed: boolean }>`
 
 const Message = styled(Row)`
   flex: 1 0 150px;
-  padding: 12px 14px;
+  min-height: ${size.button}px;
+  padding: 10px 14px;
 `;
 
 const Action = styled(Tappable)`
