@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, StyleSheet } from 'react-native';
 
+import { RestartNeededError } from '@/storage/iosSafeguards';
 import { changeStatus } from '@/store/changes';
 import { selectFormats } from '@/store/selectors';
 
@@ -61,4 +62,23 @@ test('the second touch of a double tap changes no status, and a later one does',
     await pass();
     expect(screen.getAllByRole('article')).toHaveLength(entries);
   }
+});
+
+test('a timeline that fails to read says so, and Try again shows it', async () => {
+  const { storage } = await renderApp([ANA]);
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('The disk is not ready'));
+  tap(/Ana Ruiz/);
+  await pass();
+  expect(screen.getByText(/Could not read this order’s timeline/)).toBeVisible();
+  tap('Try again');
+  await pass();
+  expect(screen.getByText('Order created')).toBeVisible();
+});
+
+test('a write that iOS must refuse asks for a restart, not for free space', async () => {
+  const { storage } = await renderApp([ANA], { path: '/orders/1' });
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new RestartNeededError());
+  tap('Problem', 'radio');
+  await pass();
+  expect(screen.getByText(/Close Benchtag completely/)).toBeVisible();
 });
