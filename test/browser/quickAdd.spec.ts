@@ -109,7 +109,7 @@ test('a double tap on "+" opens one sheet, and on Save makes one order', async (
   await app.open();
   await app.button('Add order').dblclick();
   await app.fillForm('Ana Ruiz');
-  await app.button('Save').dblclick({ delay: 30 });
+  await app.button('Save').dblclick();
   await app.expectListed([1]);
 });
 
