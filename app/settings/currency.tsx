@@ -6,7 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useScrollingColumn } from '@/components/ui/column';
 import { Medallion } from '@/components/ui/Glyph';
 import { Notice } from '@/components/ui/Notice';
-import { OptionRow } from '@/components/ui/OptionList';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Placard } from '@/components/ui/Placard';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { BackBar } from '@/components/ui/TopBar';
 import { useShop, useShopDispatch } from '@/hooks/useShop';
-import { LANGUAGE_NAMES } from '@/locales/languages';
+import { languageLabel } from '@/locales/languages';
 import { THEME_CHOICES } from '@/models/preferences';
 import { changePreferences } from '@/store/changes';
 
@@ -36,7 +36,6 @@ export default function SettingsRoute(): ReactNode {
     glyph: THEME_GLYPHS[value],
     tint: 'action' as const,
   }));
-  const languageName = language === 'system' ? t('settings.system') : LANGUAGE_NAMES[language];
 
   return (
     <Screen bar={<BackBar title={t('settings.title')} />}>
@@ -52,7 +51,7 @@ export default function SettingsRoute(): ReactNode {
           <SettingLink
             glyph="globe"
             label={t('settings.language')}
-            value={languageName}
+            value={languageLabel(language, t)}
             href="/settings/language"
           />
           <SettingLink

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { CardButton } from './CardButton';
-import { type ChoiceProps, type OptionProps, radio } from './choice';
+import { type OptionProps, radio } from './choice';
 import { Copy } from './Copy';
 import { Glyph, Medallion } from './Glyph';
-import { Fill, Pile } from './layout';
+import { Fill } from './layout';
 
 export function OptionRow<Value>({ option, chosen, onChoose }: OptionProps<Value>): ReactNode {
   const tint = chosen ? option.tint : undefined;
@@ -23,26 +23,5 @@ export function OptionRow<Value>({ option, chosen, onChoose }: OptionProps<Value
       </Fill>
       {chosen && <Glyph name="check" tint={tint} />}
     </CardButton>
-  );
-}
-
-/** Choices one under another, with a tick on the current one. */
-export function OptionList<Value extends string>({
-  label,
-  options,
-  value,
-  onChoose,
-}: ChoiceProps<Value>): ReactNode {
-  return (
-    <Pile role="radiogroup" aria-label={label} $gap={8}>
-      {options.map((option) => (
-        <OptionRow
-          key={option.value}
-          option={option}
-          chosen={option.value === value}
-          onChoose={onChoose}
-        />
-      ))}
-    </Pile>
   );
 }
