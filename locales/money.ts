@@ -1,5 +1,5 @@
 import type { CostNotation } from '@/models/cost';
-import { INVISIBLE } from '@/models/text';
+import { visiblePart } from '@/models/text';
 
 import { inLatinFigures } from './latinFigures';
 
@@ -14,17 +14,14 @@ export interface MoneyFormats {
 
 /** What a locale writes beside an amount. Hermes on iOS has no `formatToParts` to ask. */
 export function currencyWord(tag: string, currency: string, display: 'symbol' | 'name'): string {
-  return new Intl.NumberFormat(tag, {
+  const one = new Intl.NumberFormat(tag, {
     style: 'currency',
     currency,
     currencyDisplay: display,
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
-  })
-    .format(1)
-    .replace(/[1١]/, '')
-    .replace(INVISIBLE, '')
-    .trim();
+  }).format(1);
+  return visiblePart(inLatinFigures(one).replace('1', ''));
 }
 
 export function moneyFormats(tag: string, currency: string): MoneyFormats {

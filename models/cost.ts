@@ -1,4 +1,4 @@
-import { APOSTROPHES, INVISIBLE, withLatinDigits } from './text';
+import { APOSTROPHES, visiblePart, withLatinDigits } from './text';
 
 /** 99,999,999.99, in hundredths. */
 export const MAX_COST = 9_999_999_999;
@@ -54,7 +54,7 @@ function splitAtDecimalMark(
 
 /** Reads a typed amount into hundredths. Empty text is no cost. */
 export function parseCost(typed: string, notation: CostNotation): number | null | CostProblem {
-  const visible = typed.replace(INVISIBLE, '').trim();
+  const visible = visiblePart(typed);
   if (!visible) return null;
   const text = inPlainCharacters(withoutSign(visible, notation.signs));
   if (/^[-−–－].*\d/.test(text)) return 'negative';

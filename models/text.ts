@@ -1,7 +1,7 @@
 import deburr from 'lodash/deburr';
 
 /** Zero-width and direction marks, which arrive unseen in pasted text. */
-export const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
+const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
 
 export const APOSTROPHES = /['`´ʻʼ‘’′＇]/g;
 
@@ -20,9 +20,13 @@ export function withLatinDigits(text: string): string {
   });
 }
 
+export function visiblePart(text: string): string {
+  return text.replace(INVISIBLE, '').trim();
+}
+
 /** Trims typed text. Text with nothing to see in it counts as empty. */
 export function tidy(text: string): string {
-  return text.replace(INVISIBLE, '').trim() ? text.trim() : '';
+  return visiblePart(text) ? text.trim() : '';
 }
 
 const BEYOND_PLAIN_ASCII = /[^\n -_a-~]/;

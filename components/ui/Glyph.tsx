@@ -4,6 +4,8 @@ import { styled, useTheme } from 'styled-components/native';
 
 import type { ColorRole, TintName } from '@/constants/theme';
 
+import { centered } from './layout';
+
 export type GlyphName = keyof typeof Feather.glyphMap;
 
 const MIRROR_IMAGE: Partial<Record<GlyphName, GlyphName>> = {
@@ -37,8 +39,7 @@ const Disc = styled.View<{ $size: number; $tint: TintName }>`
   height: ${({ $size }) => $size}px;
   border-radius: ${({ $size }) => $size / 2}px;
   background-color: ${({ theme, $tint }) => theme.tints[$tint].fill};
-  align-items: center;
-  justify-content: center;
+  ${centered}
 `;
 
 /** An icon on a tinted disc of the given diameter. */
