@@ -22,10 +22,10 @@ function spanBetween(then: number, now: number): Span {
   const elapsed = now - then;
   if (elapsed < MINUTE) return [0, 'second'];
   if (elapsed < HOUR) return [Math.floor(elapsed / MINUTE), 'minute'];
+  if (elapsed < DAY) return [Math.floor(elapsed / HOUR), 'hour'];
   // Days go by the calendar: 40 hours ago can be the day before yesterday.
   const midnight = (time: number): number => new Date(time).setHours(0, 0, 0, 0);
   const days = Math.round((midnight(now) - midnight(then)) / DAY);
-  if (elapsed < DAY) return [Math.floor(elapsed / HOUR), 'hour'];
   if (days < 31) return [days, 'day'];
   return days < 365 ? [Math.floor(days / 30.4), 'month'] : [Math.floor(days / 365), 'year'];
 }

@@ -1,3 +1,4 @@
+import findLastIndex from 'lodash/findLastIndex';
 import memoize from 'lodash/memoize';
 import uniqBy from 'lodash/uniqBy';
 
@@ -24,9 +25,12 @@ export function withoutUnusedType(
   pages: readonly Page[],
 ): RecentType[] {
   const rest = recent.filter((type) => type.value !== value);
-  const isSameType = memoize((other: string) => fold(other) === fold(value));
+  if (rest.length === recent.length) return recent;
+  const folded = fold(value);
+  const isSameType = memoize((other: string) => fold(other) === folded);
   const isUsedOn = (page: Page): boolean => page.some((order) => isSameType(order.serviceType));
-  return rest.length === recent.length || pages.some(isUsedOn) ? recent : rest;
+  // A recent type is most likely on a recent page.
+  return findLastIndex(pages, isUsedOn) >= 0 ? recent : rest;
 }
 
 export function suggestTypes(recent: RecentType[], typed: string): string[] {

@@ -23,7 +23,7 @@ export function createOrder(details: OrderDetails): Change {
     const after = withOrder(before, order);
     await archive.add({ before, after, order }, entries);
     const receipt: Receipt = { kind: 'created', number: order.number };
-    return { book: after, timeline: { orderId: order.id, entries }, receipt };
+    return { book: after, receipt };
   });
 }
 

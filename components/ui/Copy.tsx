@@ -6,7 +6,7 @@ import { type ColorRole, textStyles, type Theme, type TintName } from '@/constan
 
 type TextStyle = keyof typeof textStyles;
 
-/** A browser picks a font for each letter. A phone takes one, and its own for letters that lacks. */
+/** A browser picks a font for each letter. A phone takes one, and fills its gaps from the system's. */
 export function fontOf(style: TextStyle, { direction }: Theme): string {
   const [fontSize, weight] = textStyles[style];
   const { latin, arabic } = fontsOfWeight[weight];

@@ -34,11 +34,6 @@ interface SheetProps extends PropsWithChildren {
   dialog?: ReactNode;
 }
 
-const Stage = styled.View`
-  flex: 1;
-  justify-content: flex-end;
-`;
-
 // A toast sits just above the sheet or, where there is no room, over its top. It never moves it.
 const Headroom = styled.View`
   flex: 1 0 0px;
@@ -96,7 +91,7 @@ export function Sheet(props: SheetProps): ReactNode {
       onReady={onReady}
     >
       <AboveKeyboard>
-        <Stage style={{ paddingTop: insets.top + 8 }}>
+        <Fill style={{ paddingTop: insets.top + 8 }}>
           <Backdrop onTap={onDismiss} />
           <Headroom>
             <ToastSlot />
@@ -138,7 +133,7 @@ export function Sheet(props: SheetProps): ReactNode {
               </Panel>
             </Animated.View>
           </GestureDetector>
-        </Stage>
+        </Fill>
       </AboveKeyboard>
       {dialog}
     </Overlay>
